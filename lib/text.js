@@ -1,0 +1,26 @@
+/** Returns "1 day" or "2 days". `noun` must form its plural with "s". */
+export function formatCount(count, noun) {
+	return `${count.toLocaleString('en-US')} ${pluralizeNoun(count, noun)}`;
+}
+
+export function pluralizeNoun(count, noun) {
+	return count === 1 ? noun : `${noun}s`;
+}
+
+/** Counts code points; String.length counts an emoji or a rare CJK character twice. */
+export function countCharacters(text) {
+	return Array.from(text).length;
+}
+
+/** Trims text and replaces each run of whitespace or control characters with one space. */
+export function collapseWhitespace(text) {
+	return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Returns a comparison key that ignores case, accents and extra whitespace. */
+export function normalizeText(text) {
+	return collapseWhitespace(text)
+		.normalize('NFKD')
+		.replace(/[\u0300-\u036f]/g, '')
+		.toLowerCase();
+}
