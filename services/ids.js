@@ -1,0 +1,11 @@
+import { getRandomValues } from 'expo-crypto';
+import { v4 as createUuid } from 'uuid';
+
+const UUID_BYTE_COUNT = 16;
+
+export function createIdsService() {
+	return {
+		// Without `random`, uuid reads the global crypto, which Hermes does not define.
+		createId: () => createUuid({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
+	};
+}
