@@ -2,6 +2,7 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -29,7 +30,9 @@ export function getCalendarDate(instant, timeZone) {
 
 /** Returns the instant at which clocks in timeZone show `time` (HH:mm) on `date`. */
 export function getZonedInstant(date, time, timeZone) {
-	return fromZonedTime(`${date}T${time}`, timeZone);
+	const instant = fromZonedTime(`${date}T${time}`, timeZone);
+	// Where daylight saving skips midnight, fromZonedTime returns 23:00 on the previous date.
+	return getCalendarDate(instant, timeZone) < date ? addHours(instant, 1) : instant;
 }
 
 export function addCalendarDays(date, dayCount) {
