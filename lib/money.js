@@ -21,10 +21,14 @@ const centsFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 })
 
 /** Returns integer cents, or null when amountText is not one unambiguous, non-negative amount. */
 export function parseAmount(amountText) {
+	// NFKC would turn superscript cents, as in "$12⁹⁹", into whole units.
+	if (/\p{No}/u.test(amountText)) return null;
+
 	const numberText = amountText
 		.normalize('NFKC')
 		.replace(/\p{Cf}/gu, '')
-		.replace(/\s+/g, ' ')
+		// A tab or line break separates two numbers, so only spaces may group thousands.
+		.replace(/ +/g, ' ')
 		.trim()
 		.replace(LEADING_CURRENCY, '')
 		.replace(TRAILING_CURRENCY, '');
