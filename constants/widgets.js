@@ -25,3 +25,6 @@ export const LOCKED_PROMPT = {
 	url: `${APP_URL}paywall?feature=widgets`,
 	accessibilityLabel: 'This widget is part of Spendby Pro. Open Spendby to unlock it.',
 };
+
+// Stands for the wallpaper behind the previews on the Widgets screen.
+export const PREVIEW_WALLPAPER_GRADIENT = ['#1C2545', '#0E1020'];
