@@ -76,12 +76,12 @@ module.exports = defineConfig([
 		languageOptions: { globals: { ...globals.jest, ...globals.node } },
 	},
 	{
-		files: ['**/*.config.js', '**/*.mjs', 'plugins/**'],
+		files: ['**/*.config.js', 'metro.base.js', '**/*.mjs', 'plugins/**'],
 		languageOptions: { globals: globals.node },
 	},
 	{
 		// The dev entry requires the device services lazily, because some throw in a browser.
-		files: ['dev/index.js', ...TEST_FILES],
+		files: ['dev/**', ...TEST_FILES],
 		rules: { '@typescript-eslint/no-require-imports': 'off' },
 	},
 ]);

@@ -2,7 +2,14 @@
 import { NEXT_PLAN_YEAR_OFFER_DAYS } from '@/constants/countdown';
 import { IRS_LIMITS } from '@/constants/irsLimits';
 import { getCountdown } from '@/lib/countdown';
-import { addCalendarDays, addCalendarYears, countDaysBetween, getYear } from '@/lib/dates';
+import {
+	addCalendarDays,
+	addCalendarMonths,
+	addCalendarYears,
+	countDaysBetween,
+	getMonthEnd,
+	getYear,
+} from '@/lib/dates';
 
 export function summarizePlanYears({ planYears, expenses, today }) {
 	return [...planYears]
@@ -85,4 +92,11 @@ export function listLikelyPlanYearEnds(today) {
 	// Grace and run-out periods of a calendar plan year commonly last until April 30.
 	const previousYearEnds = today <= `${year}-04-30` ? [`${year - 1}-12-31`] : [];
 	return [...previousYearEnds, `${year}-12-31`, nextJuneEnd];
+}
+
+/** Returns the claimsDeadline dates offered in one tap: three and four months after planYearEnd. */
+export function listLikelyClaimsDeadlines(planYearEnd, deadline) {
+	return [3, 4]
+		.map((monthCount) => getMonthEnd(addCalendarMonths(planYearEnd, monthCount)))
+		.filter((date) => date >= deadline);
 }
