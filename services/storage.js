@@ -4,5 +4,6 @@ export function createStorageService() {
 	return {
 		getItem: (key) => AsyncStorage.getItem(key),
 		setItem: (key, value) => AsyncStorage.setItem(key, value),
+		removeItem: (key) => AsyncStorage.removeItem(key),
 	};
 }

@@ -1,0 +1,1 @@
+export const selectCalculator = (state) => state.calculator;
