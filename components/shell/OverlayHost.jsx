@@ -1,0 +1,42 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { useId, useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceDialog } from '@/components/ui/ChoiceDialog';
+import { OverlayContext } from '@/context/OverlayContext';
+
+/** Hosts one screen's dialogs and menus. A host at the root would draw beneath an iOS modal. */
+export function OverlayHost({ children }) {
+	const portalHostName = useId();
+	const [request, setRequest] = useState(null);
+
+	function requestChoice(dialog) {
+		return new Promise((resolve) => setRequest({ ...dialog, resolve }));
+	}
+
+	async function requestConfirmation({ confirmLabel, variant = 'destructive', ...dialog }) {
+		const choices = [{ value: true, label: confirmLabel, variant }];
+		return (await requestChoice({ ...dialog, choices })) === true;
+	}
+
+	function resolveRequest(value) {
+		setRequest(null);
+		request.resolve(value);
+	}
+
+	return (
+		<OverlayContext value={{ portalHostName, requestChoice, requestConfirmation }}>
+			<View className="flex-1">
+				{children}
+				{request && (
+					<ChoiceDialog
+						request={request}
+						portalHostName={portalHostName}
+						onChoose={resolveRequest}
+					/>
+				)}
+				<PortalHost name={portalHostName} />
+			</View>
+		</OverlayContext>
+	);
+}
