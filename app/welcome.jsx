@@ -1,0 +1,5 @@
+import { WelcomeForm } from '@/components/planYear/WelcomeForm';
+
+export default function WelcomeScreen() {
+	return <WelcomeForm />;
+}
