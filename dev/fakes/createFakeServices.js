@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createNotificationsFake } from '@/test/fakes/notifications';
+
+import { createBillingFake } from './billing';
+import { createCalendarFake } from './calendar';
+import { createPlanModelFake } from './planModel';
+import { createImagePickerFake, createReceiptsFake } from './receipts';
+import { createStorageFake } from './storage';
+
+function createIdsFake() {
+	let idCount = 0;
+	return { createId: () => `fake-${Date.now().toString(36)}-${++idCount}` };
+}
+
+function createWidgetsFake() {
+	let lastSnapshot = null;
+	return {
+		getSnapshot: () => lastSnapshot,
+		async writeSnapshot(snapshot) {
+			lastSnapshot = snapshot;
+		},
+	};
+}
+
+/** Returns a fake of every service. `backingStorage` holds the app's stored state. */
+export function createFakeServices(fakeState, backingStorage = AsyncStorage) {
+	const ids = createIdsFake();
+	const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+	return {
+		ids,
+		storage: createStorageFake(fakeState, backingStorage),
+		clock: { getNow: () => new Date(), getTimeZone: () => timeZone },
+		haptics: { playSelection() {}, playSuccess() {} },
+		system: { openSettings() {}, setColorScheme() {}, getCurrencyCode: () => 'USD' },
+		entitlementCache: {
+			read: async () => fakeState.get().cachedEntitlement,
+			write: async (cachedEntitlement) => fakeState.set({ cachedEntitlement }),
+		},
+		billing: createBillingFake(fakeState),
+		imagePicker: createImagePickerFake(fakeState),
+		receipts: createReceiptsFake(fakeState),
+		calendar: createCalendarFake(fakeState, ids),
+		notifications: createNotificationsFake(fakeState),
+		planModel: createPlanModelFake(fakeState),
+		widgets: createWidgetsFake(),
+	};
+}

@@ -1,0 +1,29 @@
+import './browser.css';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { prepareBrowser, readLaunchParams } from './browser';
+import { DevRoot } from './DevRoot';
+import { createBillingFake } from './fakes/billing';
+import { createFakeServices } from './fakes/createFakeServices';
+import { createPlanModelFake } from './fakes/planModel';
+
+// On a phone, only the services that need a store account or a recent iPhone are fakes.
+function createPhoneServices(fakeState) {
+	const { createDeviceServices } = require('@/services');
+	return {
+		...createDeviceServices(),
+		billing: createBillingFake(fakeState),
+		planModel: createPlanModelFake(fakeState),
+	};
+}
+
+const isBrowser = Platform.OS === 'web';
+if (isBrowser) prepareBrowser();
+
+const rootProps = isBrowser
+	? { createServices: createFakeServices, launchParams: readLaunchParams() }
+	: { createServices: createPhoneServices, launchParams: {} };
+
+registerRootComponent(() => <DevRoot {...rootProps} />);
