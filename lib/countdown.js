@@ -1,4 +1,9 @@
-import { HIGH_URGENCY_DAYS, MEDIUM_URGENCY_DAYS, SHORT_TERM_DAYS } from '@/constants/countdown';
+import {
+	HIGH_URGENCY_DAYS,
+	MEDIUM_URGENCY_DAYS,
+	RING_DAYS,
+	SHORT_TERM_DAYS,
+} from '@/constants/countdown';
 import { addCalendarMonths, countDaysBetween } from '@/lib/dates';
 import { sumAmounts } from '@/lib/money';
 
@@ -9,6 +14,11 @@ export function getDeadline(planYear) {
 /** Returns day 15 of the third month after planYearEnd, the latest graceEnd that the IRS allows. */
 export function getLatestGraceEnd(planYearEnd) {
 	return addCalendarMonths(`${planYearEnd.slice(0, 7)}-15`, 3);
+}
+
+/** Returns the filled part of the countdown ring, from 0 to 1. */
+export function getRingProgress(dayCount) {
+	return Math.min(1, dayCount / RING_DAYS);
 }
 
 export function isUnfiled(expense) {

@@ -1,6 +1,6 @@
 import { HIGH_URGENCY_DAYS, MEDIUM_URGENCY_DAYS, RING_DAYS } from '@/constants/countdown';
 import { DAY_COUNT_TOKEN, LOCKED_PROMPT, SETUP_PROMPT } from '@/constants/widgets';
-import { getCountdown } from '@/lib/countdown';
+import { getCountdown, getRingProgress } from '@/lib/countdown';
 import { addCalendarDays, countDaysBetween } from '@/lib/dates';
 import { findNextPlanStep } from '@/lib/planSteps';
 import { findCurrentSummary, summarizePlanYears } from '@/lib/planYears';
@@ -85,7 +85,7 @@ export function buildWidgetSnapshot({
  * Returns the range of `date` with its dayCount and ringProgress, or null for the setup prompt.
  * The iOS layout and the Android provider cannot import this function, so they repeat it.
  */
-export function getWidgetContent({ ranges, ringDays }, date) {
+export function getWidgetContent({ ranges }, date) {
 	const range = ranges.findLast(({ startDate }) => startDate <= date) ?? ranges[0];
 	if (!range) return null;
 
@@ -93,7 +93,7 @@ export function getWidgetContent({ ranges, ringDays }, date) {
 	return {
 		...range,
 		dayCount,
-		ringProgress: Math.min(1, dayCount / ringDays),
+		ringProgress: getRingProgress(dayCount),
 		detail: range.detail.replace(DAY_COUNT_TOKEN, dayCount),
 		accessibilityLabel: range.accessibilityLabel.replace(DAY_COUNT_TOKEN, dayCount),
 	};

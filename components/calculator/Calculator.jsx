@@ -33,7 +33,7 @@ export function Calculator() {
 			{countdown.carryoverAmount > 0 && (
 				<Notice
 					icon="arrow-u-right-top"
-					message={`${formatAmount(countdown.carryoverAmount)} is set to carry over too, so you could contribute that much less.`}
+					message={`${formatAmount(countdown.carryoverAmount)} is set to carry over. It comes on top of what you contribute.`}
 				/>
 			)}
 			<SectionHeader title="Expected expenses" value={formatAmount(contribution.linesTotal)} />

@@ -1,5 +1,5 @@
 import { cx } from 'class-variance-authority';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { FittedText } from '@/components/ui/FittedText';
 import { GradientCard } from '@/components/ui/GradientCard';
@@ -7,15 +7,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Ring } from '@/components/ui/Ring';
 import { Text } from '@/components/ui/Text';
 import { URGENCY_GRADIENTS } from '@/constants/colors';
-import { RING_DAYS } from '@/constants/countdown';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useToday } from '@/hooks/useToday';
+import { getRingProgress } from '@/lib/countdown';
 import { describeAdvice, describeCountdown } from '@/lib/countdownText';
 import { countDaysBetween, formatDate } from '@/lib/dates';
 import { pluralizeNoun } from '@/lib/text';
 
-const NARROW_SCREEN_WIDTH = 360;
 const RING_SIZES = { narrow: 120, regular: 146, largeText: 210 };
 // Beyond this distance, a date without its year is ambiguous.
 const WEEKDAY_FORMAT_DAYS = 180;
@@ -28,7 +28,7 @@ const ADVICE_ICONS = {
 
 function DaysRing({ daysLeft, isDeadlinePassed, size }) {
 	return (
-		<Ring size={size} strokeWidth={size * 0.07} progress={Math.min(1, daysLeft / RING_DAYS)}>
+		<Ring size={size} strokeWidth={size * 0.07} progress={getRingProgress(daysLeft)}>
 			{isDeadlinePassed ? (
 				<Text
 					variant="figure"
@@ -57,7 +57,7 @@ export function CountdownCard({ countdown, onPress }) {
 	const { currencyCode, formatAmount } = useCurrencyFormatter();
 	const today = useToday();
 	const isLargeText = useIsLargeText();
-	const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+	const isNarrow = useIsNarrowScreen();
 	const { daysLeft, isDeadlinePassed, deadline } = countdown;
 	const compactRingSize = isNarrow ? RING_SIZES.narrow : RING_SIZES.regular;
 	const isDeadlineNear = Math.abs(countDaysBetween(today, deadline)) <= WEEKDAY_FORMAT_DAYS;

@@ -6,7 +6,7 @@ import { DateField } from '@/components/form/DateField';
 import { SelectBox } from '@/components/form/SelectBox';
 import { PlanYearSheet } from '@/components/planYear/PlanYearSwitcher';
 import { Notice } from '@/components/ui/Notice';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { RadioRows } from '@/components/ui/RadioRows';
 import { useToday } from '@/hooks/useToday';
 import { describePlanYearEnd } from '@/lib/countdownText';
 import { formatDate } from '@/lib/dates';
@@ -49,12 +49,7 @@ function IsInBalanceField({ control, planYear }) {
 			label={label}
 			hint={`You entered your balance on ${formatDate(planYear.balanceDate, 'short')}. If the plan had paid for this by then, it isn’t subtracted again.`}
 			renderInput={({ value, onChange }) => (
-				<SegmentedControl
-					label={label}
-					options={IN_BALANCE_OPTIONS}
-					value={value}
-					onChange={onChange}
-				/>
+				<RadioRows label={label} options={IN_BALANCE_OPTIONS} value={value} onChange={onChange} />
 			)}
 		/>
 	);

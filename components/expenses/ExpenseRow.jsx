@@ -11,12 +11,17 @@ import { Chip } from '@/components/ui/Chip';
 import { DetailText, Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useShowToast } from '@/hooks/useShowToast';
 import { isUnfiled } from '@/lib/countdown';
 import { formatDate } from '@/lib/dates';
 import { selectCategoryById } from '@/store/selectors/categories';
 import { markClaimFiled } from '@/store/thunks/expenses';
 
+const LATE_LABEL = 'After the deadline';
+// A longer amount goes under the category name instead of beside it.
+const MAX_INLINE_AMOUNT_LENGTH = 9;
 const FIGURE_STYLE = { fontVariant: ['tabular-nums'] };
 
 function UnfiledClaimLine({ expense }) {
@@ -43,11 +48,22 @@ function UnfiledClaimLine({ expense }) {
 /** isFirst and isLast round the corners of the month's card, which has no view of its own. */
 export const ExpenseRow = memo(function ExpenseRow({ expense, isLate, isFirst, isLast }) {
 	const { formatAmount } = useCurrencyFormatter();
+	const isLargeText = useIsLargeText();
+	const isNarrow = useIsNarrowScreen();
 	const { id, amount, categoryId, date, note, receiptPath, claimStatus } = expense;
 	const categoryName = useSelector((state) => selectCategoryById(state, categoryId).name);
 	const detail = [formatDate(date, 'short'), claimStatus === 'filed' && 'Claim filed', note]
 		.filter(Boolean)
 		.join(' · ');
+
+	const amountText = formatAmount(amount);
+	const isStacked = isLargeText || isNarrow || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
+	const openExpense = () => router.navigate({ pathname: '/expense', params: { id } });
+	const amountLabel = (
+		<Text variant="label" style={FIGURE_STYLE}>
+			{amountText}
+		</Text>
+	);
 
 	return (
 		<View className={cx('bg-card px-4', isFirst && 'rounded-t-card', isLast && 'rounded-b-card')}>
@@ -55,28 +71,36 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, isLate, isFirst, i
 			<View className="flex-row items-center gap-2">
 				<Pressable
 					role="button"
+					aria-label={[categoryName, amountText, detail, isLate && LATE_LABEL]
+						.filter(Boolean)
+						.join(', ')}
 					className="flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
-					onPress={() => router.navigate({ pathname: '/expense', params: { id } })}
+					onPress={openExpense}
 				>
 					<CategoryIcon categoryId={categoryId} />
 					<View className="flex-1">
-						<View className="flex-row flex-wrap justify-between gap-x-2">
-							<Text variant="label" className="max-w-full">
-								{categoryName}
-							</Text>
-							<Text variant="label" style={FIGURE_STYLE}>
-								{formatAmount(amount)}
-							</Text>
-						</View>
+						<Text variant="label">{categoryName}</Text>
+						{isStacked && amountLabel}
 						<DetailText numberOfLines={2}>{detail}</DetailText>
 						{isLate && (
 							<Text variant="detailLabel" tone="warning">
-								After the deadline
+								{LATE_LABEL}
 							</Text>
 						)}
 					</View>
 				</Pressable>
 				{receiptPath !== null && <ReceiptThumbnail receiptPath={receiptPath} />}
+				{/* Extends the row's touch target past the thumbnail, which is a separate control. */}
+				{!isStacked && (
+					<Pressable
+						accessible={false}
+						tabIndex={-1}
+						className="min-w-16 items-end justify-center self-stretch active:opacity-60"
+						onPress={openExpense}
+					>
+						{amountLabel}
+					</Pressable>
+				)}
 			</View>
 			{isUnfiled(expense) && <UnfiledClaimLine expense={expense} />}
 		</View>

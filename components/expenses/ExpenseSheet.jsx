@@ -33,7 +33,7 @@ export function ExpenseSheet({ expense, planStep, restoredValues }) {
 			<UncoveredAmountNotice control={control} evaluation={evaluation} canSplit={canSplit} />
 			<CategoryField control={control} />
 			<ExpenseDateFields form={form} date={draft.date} evaluation={evaluation} />
-			<TextField control={control} name="note" label="Note" placeholder="Optional" />
+			<TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
 			<ReceiptField
 				control={control}
 				getDraft={getStoredDraft}

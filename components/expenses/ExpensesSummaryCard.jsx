@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -6,11 +7,14 @@ import { Badge } from '@/components/ui/Chip';
 import { FittedText } from '@/components/ui/FittedText';
 import { SplitBar, SplitBarLegend } from '@/components/ui/SplitBar';
 import { DetailText } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { FREE_EXPENSE_LIMIT } from '@/constants/limits';
 import { useCategoryColor } from '@/hooks/useCategoryColor';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
 import { selectAccess } from '@/store/selectors/access';
 import { selectCategoryTotals } from '@/store/selectors/expenses';
+
+const COLLAPSED_LEGEND_LENGTH = 4;
 
 function FreeLimitBadge() {
 	const { isPro, expenseCount, expenseSlotCount } = useSelector(selectAccess);
@@ -25,6 +29,7 @@ function FreeLimitBadge() {
 
 export function ExpensesSummaryCard({ spentTotal }) {
 	const { formatAmount } = useCurrencyFormatter();
+	const [isExpanded, setIsExpanded] = useState(false);
 	const getCategoryColor = useCategoryColor();
 	const segments = useSelector(selectCategoryTotals).map(({ category, total }) => ({
 		key: category.id,
@@ -42,7 +47,16 @@ export function ExpensesSummaryCard({ spentTotal }) {
 				<FreeLimitBadge />
 			</View>
 			<SplitBar segments={segments} />
-			<SplitBarLegend segments={segments} />
+			<SplitBarLegend
+				segments={isExpanded ? segments : segments.slice(0, COLLAPSED_LEGEND_LENGTH)}
+			/>
+			{segments.length > COLLAPSED_LEGEND_LENGTH && (
+				<TextButton
+					label={isExpanded ? 'Show less' : `Show all ${segments.length} categories`}
+					className="-my-2.5 self-start"
+					onPress={() => setIsExpanded(!isExpanded)}
+				/>
+			)}
 		</Card>
 	);
 }

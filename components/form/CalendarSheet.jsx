@@ -6,7 +6,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { DetailText, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { DATE_RANGE_YEARS } from '@/constants/limits';
 import { useToday } from '@/hooks/useToday';
 import { addCalendarMonths, addCalendarYears, formatDate } from '@/lib/dates';
@@ -122,8 +122,7 @@ export function CalendarSheet({ title, description, onChange, onClose, ...calend
 	}
 
 	return (
-		<BottomSheet title={title} onClose={onClose}>
-			{Boolean(description) && <DetailText className="px-1">{description}</DetailText>}
+		<BottomSheet title={title} description={description} onClose={onClose}>
 			<MonthCalendar onChange={pickDate} {...calendarProps} />
 		</BottomSheet>
 	);

@@ -2,7 +2,7 @@ import { ControlledField } from '@/components/form/ControlledField';
 import { InputBox } from '@/components/form/InputBox';
 
 // There is no maxLength: it would cut pasted text without saying so. The schema refuses it instead.
-export function TextField({ label, placeholder, autoFocus, ...props }) {
+export function TextField({ label, placeholder, autoFocus, multiline, ...props }) {
 	return (
 		<ControlledField
 			label={label}
@@ -13,7 +13,9 @@ export function TextField({ label, placeholder, autoFocus, ...props }) {
 					hasError={hasError}
 					placeholder={placeholder}
 					autoFocus={autoFocus}
+					multiline={multiline}
 					returnKeyType="done"
+					submitBehavior="blurAndSubmit"
 					onChangeText={onChange}
 				/>
 			)}

@@ -12,7 +12,7 @@ import { toastHidden } from '@/store/slices/session';
 
 const TOAST_DURATION_MS = 4000;
 // Clears the tab bar and the floating add button, or a sheet's footer.
-const TOAST_BOTTOM_OFFSET = 140;
+const TOAST_BOTTOM_OFFSET = 156;
 
 const TONE_ICONS = {
 	success: 'check-circle-outline',

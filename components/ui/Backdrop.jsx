@@ -8,7 +8,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 export function Backdrop({ className, onPress, children }) {
 	useEffect(() => Keyboard.dismiss(), []);
 	return (
-		<ThemeScope accessibilityViewIsModal className={cx('absolute inset-0 bg-black/50', className)}>
+		<ThemeScope accessibilityViewIsModal className={cx('absolute inset-0 bg-black/60', className)}>
 			<Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={() => onPress()} />
 			{children}
 		</ThemeScope>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/Backdrop';
 import { CloseButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { DetailText, Text } from '@/components/ui/Text';
 import { useOverlay } from '@/context/OverlayContext';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 
@@ -24,7 +24,7 @@ function SlideIn({ children }) {
 }
 
 /** Open while mounted. `children` render in a portal, outside the contexts of the calling screen. */
-export function BottomSheet({ title, onClose, children }) {
+export function BottomSheet({ title, description, onClose, children }) {
 	const { portalHostName } = useOverlay();
 	const { height } = useWindowDimensions();
 	const insets = useSafeAreaInsets();
@@ -48,6 +48,7 @@ export function BottomSheet({ title, onClose, children }) {
 									<CloseButton onPress={onClose} />
 								</View>
 								<ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+									{Boolean(description) && <DetailText className="px-1">{description}</DetailText>}
 									{children}
 								</ScrollView>
 							</View>

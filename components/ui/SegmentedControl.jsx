@@ -5,11 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
 
 const SELECTED_STYLES = {
-	card: { className: 'bg-card', tone: 'foreground' },
-	accent: { className: 'bg-accent', tone: 'primary' },
-	primary: { className: 'bg-primary', tone: 'primaryForeground' },
+	card: { className: 'border-card bg-card', tone: 'foreground' },
+	accent: { className: 'border-primary bg-accent', tone: 'primary' },
+	primary: { className: 'border-primary bg-primary', tone: 'primaryForeground' },
 };
-const UNSELECTED_STYLE = { className: '', tone: 'mutedForeground' };
+const UNSELECTED_STYLE = { className: 'border-transparent', tone: 'mutedForeground' };
 
 /** options: [{ value, label, emphasis }], where emphasis is a key of SELECTED_STYLES. */
 export function SegmentedControl({ label, options, value, onChange }) {
@@ -37,7 +37,9 @@ export function SegmentedControl({ label, options, value, onChange }) {
 						className="min-h-11 min-w-11 grow p-[3px] active:opacity-60"
 						onPress={() => selectOption(option)}
 					>
-						<View className={cx('grow justify-center rounded-[11px] px-1.5 py-1', style.className)}>
+						<View
+							className={cx('grow justify-center rounded-[11px] border px-1 py-1', style.className)}
+						>
 							<Text variant="detailLabel" tone={style.tone} className="text-center">
 								{option.label}
 							</Text>

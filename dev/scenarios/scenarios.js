@@ -6,7 +6,13 @@ import { PRO_ENTITLEMENT } from '@/test/storedState';
 import { COUNTDOWN_SCENARIOS } from './countdownScenarios';
 import { STRESS_SCENARIOS } from './stressScenarios';
 
-const CATEGORY_STATES = { vision: 'planned', dental: 'planned', sunscreen: 'done' };
+const CATEGORY_STATES = {
+	vision: 'planned',
+	dental: 'planned',
+	prescriptions: 'planned',
+	firstAid: 'planned',
+	sunscreen: 'done',
+};
 
 function buildFree({ buildYear, buildPurchase, buildCategories }) {
 	return {

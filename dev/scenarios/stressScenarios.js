@@ -12,9 +12,9 @@ function buildDataset(expenseCount) {
 		// The multipliers are primes, which spread dates, amounts and categories without a pattern.
 		expenses: Array.from({ length: expenseCount }, (_, index) =>
 			buildPurchase(
-				-((index * 37) % 300),
-				500 + ((index * 7919) % 5000),
-				BUILT_IN_CATEGORIES[(index * 7) % BUILT_IN_CATEGORIES.length].id,
+				-((index * 37) % 293),
+				500 + ((index * 7919) % 4999),
+				BUILT_IN_CATEGORIES[((index * 7) % 31) % BUILT_IN_CATEGORIES.length].id,
 				{
 					note: NOTES[index % NOTES.length],
 					receiptPath: index % 4 === 0 ? `receipt-${index}.jpg` : null,
