@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { useOverlay } from '@/context/OverlayContext';
@@ -19,8 +19,14 @@ export function useSheetForm({ schema, defaultValues, onSave, navigateAway }) {
 	const { haptics } = useServices();
 	const { requestConfirmation } = useOverlay();
 	const form = useForm({ resolver: zodResolver(schema), defaultValues });
-	const { isDirty } = useFormState({ control: form.control });
+	const { isDirty, isSubmitted } = useFormState({ control: form.control });
 	const isFinishedRef = useRef(false);
+
+	// react-hook-form revalidates only the changed field, but a change can resolve another's error.
+	useEffect(() => {
+		if (!isSubmitted) return undefined;
+		return form.subscribe({ formState: { values: true }, callback: () => form.trigger() });
+	}, [form, isSubmitted]);
 
 	usePreventRemove(isDirty, async ({ data }) => {
 		const canLeave =
