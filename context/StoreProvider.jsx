@@ -16,6 +16,7 @@ function loadAppStore(services) {
 export function StoreProvider({ children }) {
 	const services = useServices();
 	const [appStore, setAppStore] = useState(() => loadAppStore(services));
+	const [hasDiscardFailed, setHasDiscardFailed] = useState(false);
 
 	// redux-persist reads once for each store, so another attempt needs a new store.
 	function reloadStore() {
@@ -24,12 +25,18 @@ export function StoreProvider({ children }) {
 	}
 
 	async function discardStoredState() {
+		// A slow read that finishes after the removal would otherwise write the old state back.
 		appStore.dispose();
-		await services.storage.removeItem(STORAGE_KEY).finally(reloadStore);
+		const isRemoved = await services.storage.removeItem(STORAGE_KEY).then(
+			() => true,
+			() => false,
+		);
+		setHasDiscardFailed(!isRemoved);
+		reloadStore();
 	}
 
 	return (
-		<StoreRecoveryContext value={{ reloadStore, discardStoredState }}>
+		<StoreRecoveryContext value={{ reloadStore, discardStoredState, hasDiscardFailed }}>
 			<Provider store={appStore.store}>{children}</Provider>
 		</StoreRecoveryContext>
 	);

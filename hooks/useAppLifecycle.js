@@ -3,8 +3,7 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useServices } from '@/context/ServicesContext';
-import { appBackgrounded } from '@/store/actions';
-import { readClock, resumeApp, startApp } from '@/store/thunks/app';
+import { readClock, resumeApp, startApp, suspendApp } from '@/store/thunks/app';
 import { applyReceiptStatus } from '@/store/thunks/billing';
 
 const MINUTE_MS = 60_000;
@@ -24,7 +23,7 @@ export function useAppLifecycle() {
 	useEffect(() => {
 		const subscription = AppState.addEventListener('change', (appState) => {
 			if (appState === 'active') dispatch(resumeApp());
-			if (appState === 'background') dispatch(appBackgrounded());
+			if (appState === 'background') dispatch(suspendApp());
 		});
 		return () => subscription.remove();
 	}, [dispatch]);

@@ -21,8 +21,14 @@ const STATUS_CONTENT = {
 	},
 };
 
+const DISCARD_FAILURE_CONTENT = {
+	icon: 'database-alert-outline',
+	title: 'Spendby couldn’t start over',
+	message: 'Nothing has been erased. Free up some storage or restart your phone, then try again.',
+};
+
 export function RecoveryScreen({ status }) {
-	const { reloadStore, discardStoredState } = useStoreRecovery();
+	const { reloadStore, discardStoredState, hasDiscardFailed } = useStoreRecovery();
 	const { requestConfirmation } = useOverlay();
 
 	async function confirmStartOver() {
@@ -35,7 +41,7 @@ export function RecoveryScreen({ status }) {
 	}
 
 	return (
-		<MessageScreen {...STATUS_CONTENT[status]}>
+		<MessageScreen {...(hasDiscardFailed ? DISCARD_FAILURE_CONTENT : STATUS_CONTENT[status])}>
 			<Button label="Try again" onPress={reloadStore} />
 			<Button label="Start over" variant="quietDestructive" onPress={confirmStartOver} />
 		</MessageScreen>

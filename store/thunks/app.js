@@ -1,5 +1,12 @@
 import { getCalendarDate } from '@/lib/dates';
-import { allDataErased, appForegrounded, appStarted } from '@/store/actions';
+import {
+	allDataErased,
+	appBackgrounded,
+	appForegrounded,
+	appStarted,
+	writeRetried,
+} from '@/store/actions';
+import { selectHasWriteFailed } from '@/store/selectors/session';
 import { clockRead, sessionUpdated } from '@/store/slices/session';
 import { loadEntitlement, refreshEntitlement } from '@/store/thunks/billing';
 import { deleteUnusedReceipts } from '@/store/thunks/receipts';
@@ -28,9 +35,23 @@ export function startApp() {
 	};
 }
 
+function retryFailedWrite() {
+	return (dispatch, getState) => {
+		if (selectHasWriteFailed(getState())) dispatch(writeRetried());
+	};
+}
+
+export function suspendApp() {
+	return (dispatch) => {
+		dispatch(retryFailedWrite());
+		dispatch(appBackgrounded());
+	};
+}
+
 export function resumeApp() {
 	return (dispatch) => {
 		dispatch(readClock());
+		dispatch(retryFailedWrite());
 		dispatch(appForegrounded());
 		dispatch(refreshEntitlement());
 	};
