@@ -16,6 +16,9 @@ export const planYearsSlice = createSlice({
 		planYearSaved(planYears, { payload: planYear }) {
 			planYears[planYear.id] = planYear;
 		},
+		carryoverCounted(planYears, { payload: { planYearId, carryoverAmount } }) {
+			planYears[planYearId].countedCarryover = carryoverAmount;
+		},
 	},
 	extraReducers: (builder) =>
 		builder
@@ -28,4 +31,4 @@ export const planYearsSlice = createSlice({
 			),
 });
 
-export const { planYearSaved } = planYearsSlice.actions;
+export const { planYearSaved, carryoverCounted } = planYearsSlice.actions;

@@ -3,8 +3,7 @@ import { findNextSummary } from '@/lib/planYears';
 import { planYearDeleted } from '@/store/actions';
 import { selectSummaries, selectSummaryById } from '@/store/selectors/planYears';
 import { selectToday } from '@/store/selectors/session';
-import { planYearSaved } from '@/store/slices/planYears';
-import { planYearSelected } from '@/store/slices/session';
+import { carryoverCounted, planYearSaved } from '@/store/slices/planYears';
 import { deleteUnusedReceipts } from '@/store/thunks/receipts';
 
 export function updatePlanYear(planYearId, changes) {
@@ -18,7 +17,7 @@ export function updatePlanYear(planYearId, changes) {
 export function markCarryoverCounted(planYearId) {
 	return (dispatch, getState) => {
 		const { countdown } = selectSummaryById(getState(), planYearId);
-		dispatch(updatePlanYear(planYearId, { countedCarryover: countdown.carryoverAmount }));
+		dispatch(carryoverCounted({ planYearId, carryoverAmount: countdown.carryoverAmount }));
 	};
 }
 
@@ -40,7 +39,6 @@ export function createPlanYear(fields) {
 		const index = summaries.findIndex((summary) => summary.planYear.id === planYear.id);
 		if (index > 0) dispatch(markCarryoverCounted(summaries[index - 1].planYear.id));
 		if (findNextSummary(summaries, planYear)) dispatch(markCarryoverCounted(planYear.id));
-		dispatch(planYearSelected(planYear.id));
 	};
 }
 
