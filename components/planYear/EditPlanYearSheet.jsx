@@ -22,6 +22,12 @@ import { getStoredPlanYearValues } from '@/schemas/planYearFormValues';
 import { selectPlanYears } from '@/store/selectors/planYears';
 import { deletePlanYear, editPlanYear } from '@/store/thunks/planYears';
 
+// Replacing this sheet asks about its unsaved changes now. Left beneath the new sheet, it would ask
+// when that one saves, in a dialog that the new sheet covers.
+function openAddPlanYear(direction) {
+	router.replace({ pathname: '/add-plan-year', params: { direction } });
+}
+
 function RemainingCard({ planYearId, draft }) {
 	return (
 		<Card className="gap-3.5 p-4">
@@ -80,13 +86,13 @@ export function EditPlanYearSheet({ summary }) {
 				<Row
 					icon="calendar-arrow-right"
 					title="Start next plan year"
-					onPress={() => router.navigate('/add-plan-year')}
+					onPress={() => openAddPlanYear('next')}
 				/>
 				<Row
 					icon="calendar-arrow-left"
 					title="Add an earlier plan year"
 					detail="Last year’s money may still be usable"
-					onPress={() => router.navigate('/add-plan-year?direction=earlier')}
+					onPress={() => openAddPlanYear('earlier')}
 				/>
 				<LeaveJobRow form={form} />
 			</RowGroup>
