@@ -41,6 +41,10 @@ export function describeAdvice(countdown, currencyCode) {
 	if (countdown.unfiledTotal > 0) {
 		return { kind: 'claim', text: describeUnfiledTotal(countdown, currencyCode) };
 	}
+	if (countdown.atRisk === 0 && countdown.otherUnfiledTotal > 0) {
+		const amountText = formatAmount(countdown.otherUnfiledTotal, currencyCode);
+		return { kind: 'claim', text: `You still need to claim ${amountText} for another plan year.` };
+	}
 	if (countdown.atRisk === 0) {
 		return { kind: 'done', text: describeSafeBalance(countdown, currencyCode) };
 	}

@@ -10,15 +10,30 @@ import {
 	getMonthEnd,
 	getYear,
 } from '@/lib/dates';
+import { sumAmounts } from '@/lib/money';
+
+/** Adds otherUnfiledTotal, the cents that other plan years can still claim, to summary's countdown. */
+function addOtherUnfiledTotal(summary, summaries) {
+	const { countdown } = summary;
+	const otherCountdowns = summaries
+		.filter((other) => other !== summary && !other.countdown.isClaimsDeadlinePassed)
+		.map((other) => other.countdown);
+	const otherUnfiledTotal = sumAmounts(otherCountdowns, 'unfiledTotal');
+	// The urgencyLevel 'none' means that all is well, which an unfiled claim contradicts.
+	const urgencyLevel =
+		countdown.urgencyLevel === 'none' && otherUnfiledTotal > 0 ? 'low' : countdown.urgencyLevel;
+	return { ...summary, countdown: { ...countdown, otherUnfiledTotal, urgencyLevel } };
+}
 
 export function summarizePlanYears({ planYears, expenses, today }) {
-	return [...planYears]
+	const summaries = [...planYears]
 		.sort((first, second) => (first.planYearEnd < second.planYearEnd ? -1 : 1))
 		.map((planYear) => {
 			const ownExpenses = expenses.filter((expense) => expense.planYearId === planYear.id);
 			const countdown = getCountdown({ planYear, expenses: ownExpenses, today });
 			return { planYear, expenses: ownExpenses, countdown };
 		});
+	return summaries.map((summary) => addOtherUnfiledTotal(summary, summaries));
 }
 
 /** Assumes a plan year of twelve months. */

@@ -5,6 +5,7 @@ import {
 	getIrsLimits,
 	getPlanYearStart,
 	listCarryoverCorrections,
+	listLikelyClaimsDeadlines,
 	listLikelyPlanYearEnds,
 	shouldOfferNextPlanYear,
 	summarizePlanYears,
@@ -176,5 +177,42 @@ describe('listLikelyPlanYearEnds', () => {
 		['2027-07-01', ['2027-12-31', '2028-06-30']],
 	])('on %s returns %j', (today, expectedDates) => {
 		expect(listLikelyPlanYearEnds(today)).toEqual(expectedDates);
+	});
+});
+
+describe('listLikelyClaimsDeadlines', () => {
+	it.each([
+		['2026-12-31', ['2027-03-31', '2027-04-30']],
+		['2027-06-30', ['2027-09-30', '2027-10-31']],
+		['2027-11-15', ['2028-02-29', '2028-03-31']],
+	])('returns the ends of the third and fourth months after %s', (planYearEnd, expectedDates) => {
+		expect(listLikelyClaimsDeadlines(planYearEnd, planYearEnd)).toEqual(expectedDates);
+	});
+
+	it('omits a date before the deadline', () => {
+		expect(listLikelyClaimsDeadlines('2026-12-31', '2027-04-15')).toEqual(['2027-04-30']);
+	});
+});
+
+describe('otherUnfiledTotal', () => {
+	const planYears = [
+		buildPlanYear({ claimsDeadline: '2027-03-31' }),
+		buildPlanYear({ id: 'plan-year-2', balance: 0, planYearEnd: '2027-12-31' }),
+	];
+	const expenses = [buildExpense({ amount: 22000, claimStatus: 'unfiled' })];
+
+	it('counts the unfiled claims of other plan years, and rules out urgencyLevel none', () => {
+		const summaries = summarizePlanYears({ planYears, expenses, today: '2027-03-31' });
+
+		expect(summaries.map(({ countdown }) => countdown)).toMatchObject([
+			{ otherUnfiledTotal: 0 },
+			{ otherUnfiledTotal: 22000, urgencyLevel: 'low' },
+		]);
+	});
+
+	it('omits a plan year whose claimsDeadline has passed', () => {
+		const [, { countdown }] = summarizePlanYears({ planYears, expenses, today: '2027-04-01' });
+
+		expect(countdown).toMatchObject({ otherUnfiledTotal: 0, urgencyLevel: 'none' });
 	});
 });
