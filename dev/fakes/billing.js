@@ -1,3 +1,6 @@
+import { BILLING_TIMEOUT_MS } from '@/constants/billing';
+import { withTimeout } from '@/lib/withTimeout';
+
 import { waitForDelay } from './waitForDelay';
 
 const PRICE = '$4.99';
@@ -24,7 +27,9 @@ export function createBillingFake(fakeState) {
 
 	return {
 		getReceiptStatus,
-		restore: getReceiptStatus,
+		// The service owns this timeout, because it must exclude the sign-in prompt.
+		restore: () =>
+			withTimeout(getReceiptStatus(), BILLING_TIMEOUT_MS).catch(() => ({ status: 'unavailable' })),
 		async getProduct() {
 			if (!(await connect())) throw new Error('billingConnection is offline');
 			return PRICE;
