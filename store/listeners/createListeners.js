@@ -1,6 +1,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 import { appBackgrounded, appForegrounded, appStarted } from '@/store/actions';
+import { calendarListener } from '@/store/listeners/calendar';
 import { remindersListener } from '@/store/listeners/reminders';
 import { storageListener } from '@/store/listeners/storage';
 import { widgetsListener } from '@/store/listeners/widgets';
@@ -34,7 +35,7 @@ function startReconciling(listeners, { inputSelectors, debounceMs, reconcile }) 
 
 export function createListeners() {
 	const listeners = createListenerMiddleware();
-	for (const listener of [storageListener, widgetsListener, remindersListener]) {
+	for (const listener of [storageListener, widgetsListener, remindersListener, calendarListener]) {
 		startReconciling(listeners, listener);
 	}
 	return listeners;
