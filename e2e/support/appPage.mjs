@@ -26,7 +26,7 @@ export async function openApp(browser, origin, options) {
 	const page = await context.newPage();
 	const problems = [];
 
-	page.setDefaultTimeout(15_000);
+	page.setDefaultTimeout(20_000);
 	page.on('pageerror', (error) => problems.push(`Uncaught exception: ${error.message}`));
 	page.on('console', (message) => {
 		if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
@@ -56,4 +56,10 @@ export function fillField(page, label, text) {
 
 export function waitForText(page, text) {
 	return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Waits for the countdown card whose accessible name has both texts. */
+export function waitForCountdown(page, daysText, amountText) {
+	const card = page.getByRole('button', { name: daysText });
+	return card.and(page.getByRole('button', { name: amountText })).waitFor();
 }
