@@ -13,6 +13,8 @@ export const MAX_PLAN_YEAR_COUNT = 30;
 export const MAX_PLAN_STEP_COUNT = 200;
 export const MAX_CUSTOM_CATEGORY_COUNT = 30;
 export const MAX_CALC_LINE_COUNT = 50;
-export const MAX_NOTE_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 200;
 export const MAX_STEP_TITLE_LENGTH = 60;
 export const MAX_NAME_LENGTH = 30;
+// All notes together, in UTF-16 code units; each takes at most 4 stored bytes.
+export const MAX_TOTAL_NOTE_LENGTH = 200_000;

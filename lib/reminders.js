@@ -16,7 +16,8 @@ export function getReminderTime(dueDate, offsetDays, timeZone) {
 }
 
 export function describeDeadlineReminder({ countdown, offsetDays, currencyCode }) {
-	const { atRisk, unfiledTotal, deadline } = countdown;
+	const { atRisk, deadline, otherUnfiledTotal = 0 } = countdown;
+	const unfiledTotal = countdown.unfiledTotal + otherUnfiledTotal;
 	const title = `${formatCount(offsetDays, 'day')} left to use your FSA`;
 	const riskText = `${formatAmount(atRisk, currencyCode)} is at risk`;
 	const sentences = [

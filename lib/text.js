@@ -17,9 +17,9 @@ export function collapseWhitespace(text) {
 	return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** Returns a comparison key that ignores case, accents and extra whitespace. */
+/** Returns a comparison key that ignores case, accents, invisible characters and extra whitespace. */
 export function normalizeText(text) {
-	return collapseWhitespace(text)
+	return collapseWhitespace(text.replace(/\p{Cf}/gu, ''))
 		.normalize('NFKD')
 		.replace(/[\u0300-\u036f]/g, '')
 		.toLowerCase();

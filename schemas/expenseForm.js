@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_BALANCE, MAX_EXPENSE_AMOUNT, MAX_NOTE_LENGTH } from '@/constants/limits';
+import {
+	MAX_BALANCE,
+	MAX_EXPENSE_AMOUNT,
+	MAX_NOTE_LENGTH,
+	MAX_TOTAL_NOTE_LENGTH,
+} from '@/constants/limits';
 import { applyExpenseChange } from '@/lib/balance';
 import { isUnfiled } from '@/lib/countdown';
 import { formatDate } from '@/lib/dates';
@@ -34,6 +39,13 @@ function getClaimStatus(values, previousExpense) {
 	return previousExpense && previousExpense.claimStatus !== 'none' ? 'filed' : 'none';
 }
 
+function sumOtherNoteLengths(summaries, previousExpense) {
+	return summaries
+		.flatMap(({ expenses }) => expenses)
+		.filter(({ id, note }) => note !== null && id !== previousExpense?.id)
+		.reduce((total, { note }) => total + note.length, 0);
+}
+
 /** Parses the form to the payload of saveExpense: { fields, excess, claimsDeadline }. */
 export function createExpenseSchema({ currencyCode, summaries, previousExpense, canSplit, today }) {
 	const valuesSchema = z.object({
@@ -41,7 +53,12 @@ export function createExpenseSchema({ currencyCode, summaries, previousExpense, 
 		categoryId: categoryIdSchema,
 		date: z.iso.date(),
 		planYearId: z.string().nullable(),
-		note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+		note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }).refine(
+			(note) =>
+				note === '' ||
+				note.length + sumOtherNoteLengths(summaries, previousExpense) <= MAX_TOTAL_NOTE_LENGTH,
+			'Your notes have filled the space Spendby has for them. Shorten this one, or delete an old plan year.',
+		),
 		receiptPath: z.string().nullable(),
 		isUnfiled: z.boolean(),
 		isInBalance: z.boolean().nullable(),

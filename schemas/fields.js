@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { formatAmount, parseAmount } from '@/lib/money';
-import { collapseWhitespace, countCharacters } from '@/lib/text';
+import { collapseWhitespace, countCharacters, normalizeText } from '@/lib/text';
 
 function describeUnreadableAmount(amountText) {
 	if (amountText.trim() === '') return 'Enter an amount.';
@@ -33,7 +33,7 @@ export function createTextSchema({ maxLength, emptyMessage }) {
 	return z
 		.string()
 		.transform(collapseWhitespace)
-		.refine((text) => !emptyMessage || text !== '', emptyMessage)
+		.refine((text) => !emptyMessage || normalizeText(text) !== '', emptyMessage)
 		.refine((text) => countCharacters(text) <= maxLength, {
 			error: (issue) =>
 				`Use ${maxLength} characters or fewer. This has ${countCharacters(issue.input)}.`,

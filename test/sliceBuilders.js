@@ -17,11 +17,9 @@ export function buildBuiltInCategories(getState = () => 'none') {
 }
 
 export function buildReminders({ enabledOffsets = [], isClaimsEnabled = false }) {
-	const settings = remindersSlice
-		.getInitialState()
-		.settings.map(({ offsetDays }) => ({
-			offsetDays,
-			enabled: enabledOffsets.includes(offsetDays),
-		}));
+	const settings = remindersSlice.getInitialState().settings.map(({ offsetDays }) => ({
+		offsetDays,
+		enabled: enabledOffsets.includes(offsetDays),
+	}));
 	return { settings, isClaimsEnabled };
 }

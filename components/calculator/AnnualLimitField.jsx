@@ -15,6 +15,7 @@ export function AnnualLimitField({ annualLimit, irsLimits }) {
 	const dispatch = useDispatch();
 	const { currencyCode, formatAmount, formatShortAmount } = useCurrencyFormatter();
 	const [input, errorMessage] = useSettingInput({
+		storedValue: annualLimit,
 		initialText: annualLimit === null ? '' : formatAmount(annualLimit),
 		schema: createAnnualLimitSchema({ currencyCode }),
 		onSave: (amount) => dispatch(calculatorUpdated({ annualLimit: amount })),

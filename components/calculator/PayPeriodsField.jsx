@@ -19,6 +19,7 @@ export function PayPeriodsField({ payPeriods }) {
 	const dispatch = useDispatch();
 	const [isOther, setIsOther] = useState(!COMMON_PAY_PERIODS.includes(payPeriods));
 	const [input, errorMessage] = useSettingInput({
+		storedValue: payPeriods,
 		initialText: String(payPeriods),
 		schema: payPeriodsSchema,
 		onSave: (count) => dispatch(calculatorUpdated({ payPeriods: count })),
@@ -44,6 +45,7 @@ export function PayPeriodsField({ payPeriods }) {
 					hasError={input.hasError}
 					inputMode="numeric"
 					selectTextOnFocus
+					onFocus={input.onFocus}
 					onChangeText={input.onChange}
 				/>
 			)}

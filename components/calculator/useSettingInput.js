@@ -1,16 +1,26 @@
 import { useState } from 'react';
 
-/** Returns [input, errorMessage] for text that is saved whenever `schema` accepts it. */
-export function useSettingInput({ initialText, schema, onSave }) {
+/**
+ * Returns [input, errorMessage] for text that is saved as it is typed. Text that `schema` refuses
+ * restores the value from before the edit, so that typing "54" does not leave 5 saved.
+ */
+export function useSettingInput({ storedValue, initialText, schema, onSave }) {
 	const [text, setText] = useState(initialText);
+	const [valueBeforeEdit, setValueBeforeEdit] = useState(storedValue);
 	const [errorMessage, setErrorMessage] = useState(null);
 
 	function changeText(newText) {
 		const result = schema.safeParse(newText);
 		setText(newText);
 		setErrorMessage(result.error?.issues[0].message ?? null);
-		if (result.success) onSave(result.data);
+		onSave(result.success ? result.data : valueBeforeEdit);
 	}
 
-	return [{ value: text, onChange: changeText, hasError: errorMessage !== null }, errorMessage];
+	const input = {
+		value: text,
+		hasError: errorMessage !== null,
+		onChange: changeText,
+		onFocus: () => setValueBeforeEdit(storedValue),
+	};
+	return [input, errorMessage];
 }

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { FittedText } from '@/components/ui/FittedText';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Ring } from '@/components/ui/Ring';
 import { Text } from '@/components/ui/Text';
 import { URGENCY_GRADIENTS } from '@/constants/colors';
@@ -64,46 +65,56 @@ export function CountdownCard({ countdown, onPress }) {
 	const advice = describeAdvice(countdown, currencyCode);
 
 	return (
-		<Pressable
-			role="button"
-			aria-label={describeCountdown(countdown, currencyCode)}
-			accessibilityHint="Shows how this amount is calculated"
-			className="active:opacity-90"
-			onPress={() => onPress()}
-		>
-			<GradientCard
-				colors={URGENCY_GRADIENTS[countdown.urgencyLevel]}
-				className={cx('gap-4 rounded-hero', isNarrow ? 'p-4' : 'p-5')}
+		<View>
+			<Pressable
+				role="group"
+				aria-label={describeCountdown(countdown, currencyCode)}
+				className="active:opacity-90"
+				onPress={() => onPress()}
 			>
-				<View className={cx('items-center gap-4', !isLargeText && 'flex-row')}>
-					<DaysRing
-						daysLeft={daysLeft}
-						isDeadlinePassed={isDeadlinePassed}
-						size={isLargeText ? RING_SIZES.largeText : compactRingSize}
-					/>
-					<View className={isLargeText ? 'self-stretch' : 'flex-1'}>
-						<View className="flex-row items-center gap-1.5">
-							<Text variant="detailLabel" tone="white" className="shrink">
+				<GradientCard
+					colors={URGENCY_GRADIENTS[countdown.urgencyLevel]}
+					className={cx('gap-4 rounded-hero', isNarrow ? 'p-4' : 'p-5')}
+				>
+					<View className={cx('items-center gap-4', !isLargeText && 'flex-row')}>
+						<DaysRing
+							daysLeft={daysLeft}
+							isDeadlinePassed={isDeadlinePassed}
+							size={isLargeText ? RING_SIZES.largeText : compactRingSize}
+						/>
+						<View className={isLargeText ? 'self-stretch' : 'flex-1'}>
+							<Text variant="detailLabel" tone="white">
 								{isDeadlinePassed ? 'Money lost' : 'Money at risk'}
 							</Text>
-							<Icon name="information-outline" size={15} tone="white" />
+
+							<FittedText maxSize={34} tone="white">
+								{formatAmount(countdown.atRisk)}
+							</FittedText>
+							<Text variant="detailLabel" tone="white" className="mt-2.5">
+								Deadline
+							</Text>
+							<Text tone="white">
+								{formatDate(deadline, isDeadlineNear ? 'weekday' : 'medium')}
+							</Text>
 						</View>
-						<FittedText maxSize={34} tone="white">
-							{formatAmount(countdown.atRisk)}
-						</FittedText>
-						<Text variant="detailLabel" tone="white" className="mt-2.5">
-							Deadline
-						</Text>
-						<Text tone="white">{formatDate(deadline, isDeadlineNear ? 'weekday' : 'medium')}</Text>
 					</View>
-				</View>
-				<View className="flex-row items-center gap-2 rounded-field bg-black/25 px-3 py-2.5">
-					<Icon name={ADVICE_ICONS[advice.kind]} size={19} tone="white" />
-					<Text variant="detail" tone="white" className="flex-1">
-						{advice.text}
-					</Text>
-				</View>
-			</GradientCard>
-		</Pressable>
+					<View className="flex-row items-center gap-2 rounded-field bg-black/25 px-3 py-2.5">
+						<Icon name={ADVICE_ICONS[advice.kind]} size={19} tone="white" />
+						<Text variant="detail" tone="white" className="flex-1">
+							{advice.text}
+						</Text>
+					</View>
+				</GradientCard>
+			</Pressable>
+			<View className="absolute right-1 top-1">
+				<IconButton
+					icon="information-outline"
+					label="How it adds up"
+					tone="white"
+					size={20}
+					onPress={() => onPress()}
+				/>
+			</View>
+		</View>
 	);
 }

@@ -58,6 +58,13 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, isLate, isFirst, i
 
 	const amountText = formatAmount(amount);
 	const isStacked = isLargeText || isNarrow || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
+	const spokenParts = [
+		categoryName,
+		isStacked && amountText,
+		detail,
+		isLate && LATE_LABEL,
+		!isStacked && amountText,
+	];
 	const openExpense = () => router.navigate({ pathname: '/expense', params: { id } });
 	const amountLabel = (
 		<Text variant="label" style={FIGURE_STYLE}>
@@ -71,9 +78,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, isLate, isFirst, i
 			<View className="flex-row items-center gap-2">
 				<Pressable
 					role="button"
-					aria-label={[categoryName, amountText, detail, isLate && LATE_LABEL]
-						.filter(Boolean)
-						.join(', ')}
+					aria-label={spokenParts.filter(Boolean).join(', ')}
 					className="flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
 					onPress={openExpense}
 				>

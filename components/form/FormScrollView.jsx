@@ -23,6 +23,7 @@ export function FormScrollView({ children }) {
 	return (
 		<ScrollView
 			ref={scrollViewRef}
+			tabIndex={0}
 			className="flex-1"
 			contentContainerClassName="grow"
 			automaticallyAdjustKeyboardInsets

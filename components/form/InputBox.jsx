@@ -14,10 +14,15 @@ export const getInputBoxClassName = cva(
 );
 
 /** A text input in a field's box. `leading` and `trailing` are elements inside the box. */
-export function InputBox({ label, hasError, leading, trailing, onBlur, ...inputProps }) {
+export function InputBox({ label, hasError, leading, trailing, onFocus, onBlur, ...inputProps }) {
 	const { colors } = useTheme();
 	const [isFocused, setIsFocused] = useState(false);
 	const focusState = isFocused ? 'focused' : 'idle';
+
+	function handleFocus() {
+		setIsFocused(true);
+		onFocus?.();
+	}
 
 	function handleBlur() {
 		setIsFocused(false);
@@ -32,7 +37,7 @@ export function InputBox({ label, hasError, leading, trailing, onBlur, ...inputP
 				className="min-w-0 flex-1 self-stretch px-3.5 py-3.5 font-regular text-[16px] text-foreground"
 				placeholderTextColor={colors.mutedForeground}
 				maxFontSizeMultiplier={2}
-				onFocus={() => setIsFocused(true)}
+				onFocus={handleFocus}
 				onBlur={handleBlur}
 				{...inputProps}
 			/>

@@ -28,6 +28,7 @@ export function TabScreen({ children, ...frameProps }) {
 	return (
 		<TabFrame {...frameProps}>
 			<ScrollView
+				tabIndex={0}
 				contentContainerClassName="grow"
 				automaticallyAdjustKeyboardInsets
 				keyboardShouldPersistTaps="handled"

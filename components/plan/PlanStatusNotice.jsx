@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { PLAN_BLOCKERS } from '@/components/plan/planBlockers';
 import { Notice } from '@/components/ui/Notice';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
-import { isAwaitingExpense, isOpenStep, summarizePlan } from '@/lib/planSteps';
+import { getPlanSource, isAwaitingExpense, isOpenStep, summarizePlan } from '@/lib/planSteps';
 
 /** Says what the existing plan needs, if anything. */
 export function PlanStatusNotice({ planSteps, countdown, blocker }) {
@@ -23,6 +23,8 @@ export function PlanStatusNotice({ planSteps, countdown, blocker }) {
 	}
 	if (!staleReason) return null;
 
+	// Only the rules always plan the whole amount, so another plan can be partial from the start.
+	const isPartial = staleReason === 'underPlanned' && getPlanSource(planSteps) !== 'rules';
 	const staleMessages = {
 		afterDeadline: 'A step falls after your deadline. Edit it, or regenerate.',
 		overPlanned: `It is ${formatShortAmount(plannedTotal - countdown.remaining)} more than you have left. Regenerate to fit it.`,
@@ -32,7 +34,7 @@ export function PlanStatusNotice({ planSteps, countdown, blocker }) {
 		<Notice
 			tone="warning"
 			icon="update"
-			title="This plan is out of date"
+			title={isPartial ? 'Some money isn’t planned' : 'This plan is out of date'}
 			message={staleMessages[staleReason]}
 		/>
 	);

@@ -14,7 +14,10 @@ export function ChoiceDialog({ request, portalHostName, onChoose }) {
 			<Portal hostName={portalHostName}>
 				<Backdrop className="justify-center px-6 py-16" onPress={cancelDialog}>
 					<Content asChild>
-						<View className="shrink overflow-hidden rounded-hero border border-border bg-card">
+						<View
+							aria-modal
+							className="shrink overflow-hidden rounded-hero border border-border bg-card"
+						>
 							<ScrollView contentContainerClassName="gap-2 p-5 pb-3">
 								<Title asChild>
 									<Text role="heading" variant="heading">

@@ -60,6 +60,6 @@ export function waitForText(page, text) {
 
 /** Waits for the countdown card whose accessible name has both texts. */
 export function waitForCountdown(page, daysText, amountText) {
-	const card = page.getByRole('button', { name: daysText });
-	return card.and(page.getByRole('button', { name: amountText })).waitFor();
+	const card = page.getByRole('group', { name: daysText });
+	return card.and(page.getByRole('group', { name: amountText })).waitFor();
 }

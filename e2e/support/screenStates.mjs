@@ -63,7 +63,7 @@ export const SCREEN_STATES = {
 	'welcome-rule-help': [WELCOME, press('Not sure?')],
 
 	...listScenarioStates('dashboard', '/', DASHBOARD_SCENARIOS),
-	'dashboard-calculation': ['/?scenario=free', press('45 days left')],
+	'dashboard-calculation': ['/?scenario=free', press('How it adds up')],
 	'dashboard-switcher': ['/?scenario=two-years', press(/Switch plan year/)],
 	'dashboard-write-failure': ['/?scenario=free&storage=writeError', waitFor('aren’t saved')],
 

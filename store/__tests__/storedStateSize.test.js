@@ -28,7 +28,9 @@ function buildLargestState(character) {
 		planYearId: uuid,
 		categoryId: uuid,
 		amount: limits.MAX_EXPENSE_AMOUNT,
-		note: character.repeat(limits.MAX_NOTE_LENGTH),
+		note: character.repeat(
+			Math.ceil(limits.MAX_TOTAL_NOTE_LENGTH / limits.MAX_EXPENSE_COUNT / character.length),
+		),
 		receiptPath: `${uuid}.jpg`,
 		claimStatus: 'unfiled',
 	});

@@ -36,7 +36,7 @@ describe('with $1,000.00, $120.00 spent and a $640.00 cap', () => {
 	});
 
 	it('shows the arithmetic when the money at risk is tapped', async () => {
-		await pressControl(/^30 days left/);
+		await pressControl(/^30 days left/, 'group');
 
 		expect(
 			['Balance', 'Spent', 'Remaining', 'Carries over', 'Money at risk'].map(getFigure),

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { MAX_EXPENSE_COUNT } from '@/constants/limits';
+import { MAX_EXPENSE_COUNT, MAX_TOTAL_NOTE_LENGTH } from '@/constants/limits';
 import { buildExpense } from '@/test/builders';
 import { fillField, openTab, pickDate, pressControl } from '@/test/interactions';
 import { fillExpense, logExpense } from '@/test/recordInteractions';
@@ -122,6 +122,21 @@ describe('the note', () => {
 
 		expect(screen.getByText('Use 200 characters or fewer. This has 201.')).toBeOnTheScreen();
 		expect(screen.getByLabelText('Note')).toHaveDisplayValue('a'.repeat(201));
+	});
+
+	it('is refused when all notes together reach their limit', async () => {
+		const note = 'a'.repeat(200);
+		const expenses = buildExpenses(MAX_TOTAL_NOTE_LENGTH / note.length).map((expense) => ({
+			...expense,
+			note,
+		}));
+		await renderProApp({ url: '/expense', state: { expenses } });
+		await fillExpense('12');
+
+		await fillField('Note', 'Copay');
+		await pressControl('Save');
+
+		expect(screen.getByText(/Your notes have filled the space/)).toBeOnTheScreen();
 	});
 });
 
