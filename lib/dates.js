@@ -19,7 +19,7 @@ const DATE_PATTERNS = {
 	monthYear: 'MMMM yyyy',
 };
 
-function toCalendarDate(localDate) {
+export function toCalendarDate(localDate) {
 	return format(localDate, 'yyyy-MM-dd');
 }
 

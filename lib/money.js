@@ -1,4 +1,5 @@
 import { CURRENCIES } from '@/constants/currencies';
+import { groupThousands } from '@/lib/text';
 
 const CURRENCY_MARK = `(?:${Object.keys(CURRENCIES).join('|')}|(?:US|CA|C|AU|A|NZ|MX)?\\$|[€£₹₱])`;
 const LEADING_CURRENCY = new RegExp(`^(?:${CURRENCY_MARK} ?){1,2}`, 'i');
@@ -16,8 +17,6 @@ const AMOUNT_PATTERNS = [
 	/^([1-9]\d{0,2}(?:\.\d{3})+),(\d{1,2})$/, // 1.200,50
 	/^([1-9]\d{0,2}(?:\.\d{3}){2,})$/, // 1.000.000
 ];
-
-const centsFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 
 /** Returns integer cents, or null when amountText is not one unambiguous, non-negative amount. */
 export function parseAmount(amountText) {
@@ -42,7 +41,8 @@ export function parseAmount(amountText) {
 
 /** Returns "$1,200.00". */
 export function formatAmount(amount, currencyCode) {
-	return CURRENCIES[currencyCode].symbol + centsFormat.format(amount / 100);
+	const [unitsText, centsText] = (amount / 100).toFixed(2).split('.');
+	return `${CURRENCIES[currencyCode].symbol}${groupThousands(unitsText)}.${centsText}`;
 }
 
 /** Returns "$1,200" for whole units and "$1,200.50" otherwise. */

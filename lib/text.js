@@ -1,6 +1,11 @@
+// Intl.NumberFormat would load the platform's locale data before the first screen.
+export function groupThousands(integer) {
+	return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Returns "1 day" or "2 days". `noun` must form its plural with "s". */
 export function formatCount(count, noun) {
-	return `${count.toLocaleString('en-US')} ${pluralizeNoun(count, noun)}`;
+	return `${groupThousands(count)} ${pluralizeNoun(count, noun)}`;
 }
 
 export function pluralizeNoun(count, noun) {

@@ -125,12 +125,10 @@ export function buildWidgetRange({ summary, claimSummary, nextStep, currencyCode
 	const formatPhrase = ({ value, caption }) =>
 		`${formatShortAmount(value, currencyCode)} ${caption}`;
 	const secondaryText = secondAmount ? formatPhrase(secondAmount) : null;
-	const { urgencyLevel } = summary.countdown;
 
 	return {
 		countdownDate,
-		// The 'none' gradient means that all is well, which another year's unfiled claim contradicts.
-		colors: URGENCY_GRADIENTS[urgencyLevel === 'none' && claimSummary ? 'low' : urgencyLevel],
+		colors: URGENCY_GRADIENTS[summary.countdown.urgencyLevel],
 		icon: getIcon(amount),
 		url: amount.url,
 		accessibilityLabel: `FSA. ${[sentence, ...amounts.map(formatPhrase)].join('. ')}.`,

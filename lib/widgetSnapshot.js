@@ -1,6 +1,6 @@
 import { HIGH_URGENCY_DAYS, MEDIUM_URGENCY_DAYS, RING_DAYS } from '@/constants/countdown';
 import { DAY_COUNT_TOKEN, LOCKED_PROMPT, SETUP_PROMPT } from '@/constants/widgets';
-import { getCountdown, getRingProgress } from '@/lib/countdown';
+import { getRingProgress } from '@/lib/countdown';
 import { addCalendarDays, countDaysBetween } from '@/lib/dates';
 import { findNextPlanStep } from '@/lib/planSteps';
 import { findCurrentSummary, summarizePlanYears } from '@/lib/planYears';
@@ -35,12 +35,10 @@ function findNextStep({ planYear, countdown }, planSteps) {
 	return findNextPlanStep(planSteps.filter((planStep) => planStep.planYearId === planYear.id));
 }
 
-function buildRanges({ summaries, planSteps, currencyCode, today }) {
+function buildRanges({ summaries, expenses, planSteps, currencyCode, today }) {
+	const planYears = summaries.map(({ planYear }) => planYear);
 	return listStartDates(summaries, today).map((startDate) => {
-		const datedSummaries = summaries.map(({ planYear, expenses }) => ({
-			planYear,
-			countdown: getCountdown({ planYear, expenses, today: startDate }),
-		}));
+		const datedSummaries = summarizePlanYears({ planYears, expenses, today: startDate });
 		const summary = findCurrentSummary(datedSummaries, startDate);
 		const claimSummary = findClaimSummary(datedSummaries, summary);
 		const nextStep = findNextStep(summary, planSteps);
@@ -77,7 +75,9 @@ export function buildWidgetSnapshot({
 		ringDays: RING_DAYS,
 		setupPrompt: summary ? null : SETUP_PROMPT,
 		lockedPrompt: isPro ? null : LOCKED_PROMPT,
-		ranges: summary ? buildRanges({ summaries, planSteps: visibleSteps, currencyCode, today }) : [],
+		ranges: summary
+			? buildRanges({ summaries, expenses, planSteps: visibleSteps, currencyCode, today })
+			: [],
 	};
 }
 

@@ -1,5 +1,6 @@
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { createFakeState } from '@/dev/fakes/fakeState';
+import { getCalendarDate } from '@/lib/dates';
 import { STORAGE_KEY } from '@/store/createAppStore';
 import { getMatchingFakeValues, parseStoredState, serializeStoredState } from '@/test/storedState';
 
@@ -19,6 +20,7 @@ export function createTestEnvironment({ state, storedText, fakeValues } = {}) {
 		removeItem: async (key) => rows.delete(key),
 	});
 	services.clock.getTimeZone = () => TEST_TIME_ZONE;
+	services.clock.getLaunchDate = () => getCalendarDate(new Date(), TEST_TIME_ZONE);
 	return {
 		services,
 		fakeState,

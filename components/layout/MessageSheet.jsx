@@ -2,6 +2,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { groupThousands } from '@/lib/text';
 
 function MessageSheet(emptyStateProps) {
 	const closeScreen = useCloseScreen();
@@ -30,7 +31,7 @@ export function LimitReachedSheet({ limit, recordsName, advice = 'Delete one to 
 	return (
 		<MessageSheet
 			icon="tray-full"
-			title={`Spendby holds up to ${limit.toLocaleString('en-US')} ${recordsName}`}
+			title={`Spendby holds up to ${groupThousands(limit)} ${recordsName}`}
 			message={advice}
 		/>
 	);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { toCalendarDate } from '@/lib/dates';
 import { createNotificationsFake } from '@/test/fakes/notifications';
 
 import { createBillingFake } from './billing';
@@ -26,11 +27,14 @@ function createWidgetsFake() {
 /** Returns a fake of every service. `backingStorage` holds the app's stored state. */
 export function createFakeServices(fakeState, backingStorage = AsyncStorage) {
 	const ids = createIdsFake();
-	const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 	return {
 		ids,
 		storage: createStorageFake(fakeState, backingStorage),
-		clock: { getNow: () => new Date(), getTimeZone: () => timeZone },
+		clock: {
+			getNow: () => new Date(),
+			getLaunchDate: () => toCalendarDate(new Date()),
+			getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+		},
 		haptics: { playSelection() {}, playSuccess() {} },
 		system: { openSettings() {}, setColorScheme() {}, getCurrencyCode: () => 'USD' },
 		entitlementCache: {

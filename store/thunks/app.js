@@ -20,15 +20,20 @@ export function readClock() {
 
 /** Reads what the first screen needs from the device. */
 export function readDeviceSettings() {
-	return (dispatch, getState, { system }) => {
-		dispatch(readClock());
-		dispatch(sessionUpdated({ deviceCurrencyCode: system.getCurrencyCode() }));
+	return (dispatch, getState, { clock, system }) => {
+		dispatch(
+			sessionUpdated({
+				today: clock.getLaunchDate(),
+				deviceCurrencyCode: system.getCurrencyCode(),
+			}),
+		);
 	};
 }
 
 /** Starts the work that follows a successful load. The first screen does not wait for it. */
 export function startApp() {
 	return (dispatch) => {
+		dispatch(readClock());
 		dispatch(appStarted());
 		dispatch(loadEntitlement());
 		dispatch(deleteUnusedReceipts());
