@@ -25,6 +25,8 @@ function getAllDayRange(date, timeZone) {
 			startDate: new Date(`${date}T00:00:00Z`),
 			endDate: new Date(`${addCalendarDays(date, 1)}T00:00:00Z`),
 			timeZone: 'UTC',
+			// expo-calendar defaults endTimeZone to the device's zone, not to timeZone.
+			endTimeZone: 'UTC',
 		};
 	}
 	// iOS covers every local day from startDate through endDate. Noon exists on every day, whereas

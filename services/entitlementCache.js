@@ -1,9 +1,4 @@
-import {
-	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-	deleteItemAsync,
-	getItemAsync,
-	setItemAsync,
-} from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
@@ -26,10 +21,6 @@ function write({ isPro, transactionId, verifiedAt }) {
 	});
 }
 
-function clear() {
-	return deleteItemAsync(ENTITLEMENT_KEY);
-}
-
 export function createEntitlementCacheService() {
-	return { read, write, clear };
+	return { read, write };
 }

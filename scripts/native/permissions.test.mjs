@@ -88,6 +88,12 @@ describe('iOS', () => {
 		);
 	});
 
+	it('declares reason 1C8F.1 for sharing UserDefaults with the widget extension', () => {
+		const manifestPath = path.join(iosDirectory, 'Spendby/PrivacyInfo.xcprivacy');
+
+		assert.match(readFileSync(manifestPath, 'utf8'), /<string>1C8F\.1<\/string>/);
+	});
+
 	it('declares no background mode', () => {
 		assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
 	});

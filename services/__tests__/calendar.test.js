@@ -44,6 +44,7 @@ describe('createEvent', () => {
 				startDate: new Date('2026-12-31T00:00:00Z'),
 				endDate: new Date('2027-01-01T00:00:00Z'),
 				timeZone: 'UTC',
+				endTimeZone: 'UTC',
 			});
 		},
 	);

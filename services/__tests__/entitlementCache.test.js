@@ -1,4 +1,4 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { createEntitlementCacheService } from '@/services/entitlementCache';
 
@@ -6,7 +6,6 @@ jest.mock('expo-secure-store', () => ({
 	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
 	getItemAsync: jest.fn(),
 	setItemAsync: jest.fn(),
-	deleteItemAsync: jest.fn(),
 }));
 
 const ENTITLEMENT = { isPro: true, transactionId: '1001', verifiedAt: '2026-12-01T10:00:00.000Z' };
@@ -16,7 +15,6 @@ beforeEach(() => {
 	const items = new Map();
 	getItemAsync.mockImplementation(async (key) => items.get(key) ?? null);
 	setItemAsync.mockImplementation(async (key, value) => items.set(key, value));
-	deleteItemAsync.mockImplementation(async (key) => items.delete(key));
 });
 
 it('reads the written entitlement', async () => {
@@ -25,11 +23,7 @@ it('reads the written entitlement', async () => {
 	expect(await cache.read()).toEqual(ENTITLEMENT);
 });
 
-it('reads null after clear', async () => {
-	await cache.write(ENTITLEMENT);
-
-	await cache.clear();
-
+it('reads null before the first write', async () => {
 	expect(await cache.read()).toBeNull();
 });
 
