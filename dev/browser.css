@@ -20,7 +20,8 @@ input:focus {
 		box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
 	}
 
-	#root {
+	#root,
+	body > .absolute {
 		overflow: hidden;
 		border-radius: 32px;
 	}

@@ -42,7 +42,7 @@ function DaysRing({ daysLeft, isDeadlinePassed, size }) {
 				</Text>
 			) : (
 				<>
-					<FittedText maxSize={size * 0.425} tone="white" isCentered className="-mb-1.5 -mt-2">
+					<FittedText maxSize={size * 0.425} tone="white" isCentered className="-mb-1.5 -mt-2 mx-1">
 						{String(daysLeft)}
 					</FittedText>
 					<Text variant="detailLabel" tone="white">

@@ -14,7 +14,7 @@ import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
 import { selectAccess } from '@/store/selectors/access';
 import { selectCategoryTotals } from '@/store/selectors/expenses';
 
-const COLLAPSED_LEGEND_LENGTH = 4;
+const COLLAPSED_LEGEND_LENGTH = 5;
 
 function FreeLimitBadge() {
 	const { isPro, expenseCount, expenseSlotCount } = useSelector(selectAccess);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useMaskedInputProps } from 'react-native-mask-input';
 
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
@@ -12,13 +13,16 @@ function createPassThroughMask(text = '') {
 /** Returns the TextInput props of an amount field, which formats readable text on blur. */
 export function useAmountInputProps({ value, onChange }) {
 	const { formatAmount } = useCurrencyFormatter();
+	// Changes only on blur: selecting an empty field on focus can select the first typed digit.
+	const [selectTextOnFocus, setSelectTextOnFocus] = useState(value !== '');
 	const maskedProps = useMaskedInputProps({
 		value,
 		mask: createPassThroughMask,
 		onChangeText: (amountText) => onChange(amountText),
 	});
 
-	function formatText() {
+	function handleBlur() {
+		setSelectTextOnFocus(value !== '');
 		const amount = parseAmount(value);
 		if (amount !== null && formatAmount(amount) !== value) onChange(formatAmount(amount));
 	}
@@ -26,10 +30,10 @@ export function useAmountInputProps({ value, onChange }) {
 	return {
 		value: maskedProps.value,
 		onChangeText: maskedProps.onChangeText,
-		onBlur: formatText,
+		onBlur: handleBlur,
 		placeholder: formatAmount(0),
 		inputMode: 'decimal',
 		autoCorrect: false,
-		selectTextOnFocus: true,
+		selectTextOnFocus,
 	};
 }

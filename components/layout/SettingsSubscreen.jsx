@@ -27,7 +27,7 @@ function SettingsButton() {
 export function SettingsSubscreen({ title, children }) {
 	return (
 		<ScreenFrame>
-			<HeaderBar title={title} leading={<SettingsButton />} />
+			<HeaderBar title={title} leading={<SettingsButton />} minSideWidth={84} />
 			<FormScrollView>{children}</FormScrollView>
 		</ScreenFrame>
 	);

@@ -9,6 +9,7 @@ import { Badge, Chip, ChipRow } from '@/components/ui/Chip';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { DetailText, Text } from '@/components/ui/Text';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/lib/dates';
 import { isAboveCostBand } from '@/lib/planRules';
@@ -16,6 +17,9 @@ import { isAwaitingExpense, isOpenStep, isReplaceableStep } from '@/lib/planStep
 import { selectIsPro } from '@/store/selectors/access';
 import { selectCategoryById } from '@/store/selectors/categories';
 import { hasCalendarEvent } from '@/store/thunks/calendar';
+
+// A longer cost goes under the title instead of beside it.
+const MAX_INLINE_COST_LENGTH = 7;
 
 function OpenStepControls({ planStep, actions }) {
 	return (
@@ -80,6 +84,13 @@ export function PlanStepCard({ planStep, isOptional }) {
 	const isOpen = isOpenStep(planStep);
 	const isOverdue = isOpen && targetDate < today;
 	const tone = isOpen ? 'foreground' : 'mutedForeground';
+	const costText = formatShortAmount(estCost);
+	const isStacked = useIsLargeText() || costText.length > MAX_INLINE_COST_LENGTH;
+	const costLabel = (
+		<Text variant="label" tone={tone}>
+			{costText}
+		</Text>
+	);
 
 	return (
 		<Card className={cx('gap-1.5 border p-3.5', isOverdue ? 'border-warning' : 'border-card')}>
@@ -89,6 +100,7 @@ export function PlanStepCard({ planStep, isOptional }) {
 					<Text variant="label" tone={tone} className={isOpen ? undefined : 'line-through'}>
 						{title}
 					</Text>
+					{isStacked && costLabel}
 					<Text
 						variant={isOverdue ? 'detailLabel' : 'detail'}
 						tone={isOverdue ? 'warning' : 'mutedForeground'}
@@ -98,9 +110,7 @@ export function PlanStepCard({ planStep, isOptional }) {
 							.join(' · ')}
 					</Text>
 				</View>
-				<Text variant="label" tone={tone} maxFontSizeMultiplier={1.4}>
-					{formatShortAmount(estCost)}
-				</Text>
+				{!isStacked && costLabel}
 			</View>
 			{isOptional && <DetailText>Optional. This money can carry over.</DetailText>}
 			{isReplaceableStep(planStep) && isAboveCostBand(planStep) && (

@@ -66,7 +66,7 @@ export function AddPlanYearSheet({ direction, adjacentSummary }) {
 					detail={`Turn this off if the balance above already includes it.${startText}`}
 				/>
 			)}
-			<DeadlineFields form={form} draft={draft} />
+			<DeadlineFields form={form} draft={draft} offersLikelyDates={false} />
 			<CountdownPreview countdown={draft.countdown} hasAmount={draft.hasBalance} />
 			<ClaimsDeadlineField control={form.control} {...draft} />
 			{direction === 'next' && (

@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useToday';
 import { listLikelyClaimsDeadlines, listLikelyPlanYearEnds } from '@/lib/planYears';
 
 /** The plan year end and the rule, shared by every plan year form. `draft` is usePlanYearDraft's. */
-export function DeadlineFields({ form, draft }) {
+export function DeadlineFields({ form, draft, offersLikelyDates = true }) {
 	const today = useToday();
 	const { planYearEnd, ruleType, graceEnd, balance } = draft.planYear;
 	return (
@@ -15,7 +15,7 @@ export function DeadlineFields({ form, draft }) {
 				control={form.control}
 				name="planYearEnd"
 				label="Plan year end"
-				suggestions={listLikelyPlanYearEnds(today)}
+				suggestions={offersLikelyDates ? listLikelyPlanYearEnds(today) : []}
 			/>
 			<RuleField control={form.control} />
 			{ruleType === 'grace' && (

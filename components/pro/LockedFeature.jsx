@@ -16,13 +16,14 @@ export function LockedFeature({ feature, message, benefits }) {
 	const { icon, title } = PRO_FEATURES[feature];
 	return (
 		<>
-			<EmptyState icon={icon} title={title} message={message} />
+			<EmptyState icon={icon} title={title} message={message}>
+				<UnlockButton feature={feature} />
+			</EmptyState>
 			<RowGroup>
 				{benefits.map((benefit) => (
 					<Row key={benefit.title} {...benefit} />
 				))}
 			</RowGroup>
-			<UnlockButton feature={feature} />
 		</>
 	);
 }

@@ -1,4 +1,4 @@
-import { SplashScreen } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -28,7 +28,7 @@ export function LoadGate({ children }) {
 
 	useEffect(() => {
 		if (status !== 'loading') {
-			SplashScreen.hide();
+			hideSplashScreen();
 			return undefined;
 		}
 		const timeoutId = setTimeout(() => setSlowStore(store), SLOW_LOAD_MS);

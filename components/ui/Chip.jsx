@@ -45,7 +45,7 @@ export function Chip({ label, icon, variant, onPress, ...props }) {
 	return (
 		<Pressable
 			role="button"
-			className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+			className="min-h-11 min-w-11 max-w-full justify-center py-0.5 active:opacity-60"
 			onPress={() => onPress()}
 			{...props}
 		>

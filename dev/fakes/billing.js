@@ -48,3 +48,10 @@ export function createBillingFake(fakeState) {
 			}),
 	};
 }
+
+export function createEntitlementCacheFake(fakeState) {
+	return {
+		read: async () => fakeState.get().cachedEntitlement,
+		write: async (cachedEntitlement) => fakeState.set({ cachedEntitlement }),
+	};
+}

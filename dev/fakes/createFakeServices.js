@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toCalendarDate } from '@/lib/dates';
 import { createNotificationsFake } from '@/test/fakes/notifications';
 
-import { createBillingFake } from './billing';
+import { createBillingFake, createEntitlementCacheFake } from './billing';
 import { createCalendarFake } from './calendar';
 import { createPlanModelFake } from './planModel';
 import { createImagePickerFake, createReceiptsFake } from './receipts';
@@ -37,10 +37,7 @@ export function createFakeServices(fakeState, backingStorage = AsyncStorage) {
 		},
 		haptics: { playSelection() {}, playSuccess() {} },
 		system: { openSettings() {}, setColorScheme() {}, getCurrencyCode: () => 'USD' },
-		entitlementCache: {
-			read: async () => fakeState.get().cachedEntitlement,
-			write: async (cachedEntitlement) => fakeState.set({ cachedEntitlement }),
-		},
+		entitlementCache: createEntitlementCacheFake(fakeState),
 		billing: createBillingFake(fakeState),
 		imagePicker: createImagePickerFake(fakeState),
 		receipts: createReceiptsFake(fakeState),
