@@ -19,7 +19,7 @@ export function OverlayHost({ children }) {
 		return (await requestChoice({ ...dialog, choices })) === true;
 	}
 
-	function resolveRequest(value) {
+	function finishRequest(value) {
 		setRequest(null);
 		request.resolve(value);
 	}
@@ -32,7 +32,7 @@ export function OverlayHost({ children }) {
 					<ChoiceDialog
 						request={request}
 						portalHostName={portalHostName}
-						onChoose={resolveRequest}
+						onChoose={finishRequest}
 					/>
 				)}
 				<PortalHost name={portalHostName} />

@@ -13,6 +13,13 @@ const scrollTo = (text) => (page) =>
 		.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 const advanceClock = (durationMs) => (page) => page.clock.runFor(durationMs);
 
+// Makes formatting an amount throw. React logs the error that its boundary catches.
+const breakRendering = (page) =>
+	page.evaluate(() => {
+		console.error = () => {};
+		Object.defineProperty(Number.prototype, 'toFixed', { value: null });
+	});
+
 const DASHBOARD_SCENARIOS =
 	`free pro pro-no-plan no-expenses five-days one-day last-day grace-period
 	all-carries-over all-spent overspent zero-balance deadline-passed passed-with-carryover
@@ -173,6 +180,14 @@ export const SCREEN_STATES = {
 		'/?scenario=free&storage=slowRead',
 		(page) => page.getByRole('progressbar').waitFor(),
 		advanceClock(6000),
+	],
+	'render-error': [
+		'/?scenario=free',
+		waitFor('Your FSA'),
+		advanceClock(1000),
+		breakRendering,
+		press('Expenses', 'tab'),
+		waitFor('Something went wrong'),
 	],
 	'not-found': ['/nowhere?scenario=free'],
 };
