@@ -1,4 +1,4 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { useServices } from '@/context/ServicesContext';
@@ -18,15 +18,20 @@ export function StoreProvider({ children }) {
 	const [appStore, setAppStore] = useState(() => loadAppStore(services));
 	const [hasDiscardFailed, setHasDiscardFailed] = useState(false);
 
+	// A replaced or unmounted store can still finish a read or a thunk, and must not write.
+	useEffect(() => {
+		appStore.persistor.persist();
+		return () => appStore.persistor.pause();
+	}, [appStore]);
+
 	// redux-persist reads once for each store, so another attempt needs a new store.
 	function reloadStore() {
-		appStore.dispose();
 		setAppStore(loadAppStore(services));
 	}
 
 	async function discardStoredState() {
 		// A slow read that finishes after the removal would otherwise write the old state back.
-		appStore.dispose();
+		appStore.persistor.pause();
 		const isRemoved = await services.storage.removeItem(STORAGE_KEY).then(
 			() => true,
 			() => false,

@@ -29,7 +29,8 @@ export function getExpenseValues(source, currencyCode) {
 		receiptPath: source.receiptPath ?? null,
 		isUnfiled: isUnfiled(source),
 		isInBalance: source.isInBalance || null,
-		logsExcess: true,
+		// Editing a stored expense does not split it unless the user asks.
+		logsExcess: source.id === undefined,
 		claimsDeadline: null,
 	};
 }

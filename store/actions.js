@@ -9,6 +9,8 @@ export const writeRetried = createAction('app/writeRetried');
 
 /** payload: planYearId */
 export const planYearDeleted = createAction('planYears/deleted');
+/** payload: planYearId */
+export const balanceReconciled = createAction('planYears/balanceReconciled');
 /** payload: { expense, previousExpense, planStepId } */
 export const expenseSaved = createAction('expenses/saved');
 /** payload: expense */

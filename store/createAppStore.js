@@ -12,7 +12,7 @@ export const STORAGE_KEY = 'spendby';
 // Longer than the storage listener's debounce, so that its flush serializes the state first.
 const WRITE_THROTTLE_MS = 200;
 
-/** Creates the store and starts reading the stored state. `dispose` ends its writes and listeners. */
+/** Creates the store and starts reading the stored state. */
 export function createAppStore(services) {
 	// A flush calls setItem from inside the reducer, where the store cannot be read.
 	let isLoaded = false;
@@ -39,7 +39,6 @@ export function createAppStore(services) {
 		},
 	};
 	const extraArgument = { ...services, flushStorage: () => persistor.flush() };
-	const listeners = createListeners();
 	const store = configureStore({
 		reducer: persistReducer(persistConfig, rootReducer),
 		middleware: (getDefaultMiddleware) =>
@@ -48,16 +47,11 @@ export function createAppStore(services) {
 				// Both checks visit every expense on every action, and REHYDRATE can carry an Error.
 				immutableCheck: false,
 				serializableCheck: false,
-			}).prepend(listeners.middleware),
+			}).prepend(createListeners().middleware),
 	});
 	const persistor = persistStore(store, null, () => {
 		isLoaded = selectLoadStatus(store.getState()) === 'loaded';
 	});
 
-	function dispose() {
-		persistor.pause();
-		listeners.clearListeners();
-	}
-
-	return { store, dispose };
+	return { store, persistor };
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/shell/TabBar';
 import { formatDate } from '@/lib/dates';
 import { advanceTime, settleApp } from '@/test/renderApp';
 
@@ -19,7 +20,7 @@ export function toggleSwitch(name) {
 }
 
 export function openTab(name) {
-	return pressControl(name, 'tab');
+	return pressControl(name, TAB_ROLE);
 }
 
 export async function fillField(label, text) {

@@ -42,7 +42,13 @@ function DaysRing({ daysLeft, isDeadlinePassed, size }) {
 				</Text>
 			) : (
 				<>
-					<FittedText maxSize={size * 0.425} tone="white" isCentered className="-mb-1.5 -mt-2 mx-1">
+					<FittedText
+						maxSize={size * 0.425}
+						maxFontScale={1}
+						tone="white"
+						isCentered
+						className="-mb-1.5 -mt-2 mx-1"
+					>
 						{String(daysLeft)}
 					</FittedText>
 					<Text variant="detailLabel" tone="white">

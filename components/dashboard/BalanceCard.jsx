@@ -52,7 +52,7 @@ export function BalanceCard({ summary }) {
 				className="min-h-11 flex-row items-center active:opacity-60"
 				onPress={() => router.navigate('/plan-year')}
 			>
-				<Text variant="label" className="flex-1">
+				<Text variant="label" className="flex-1" maxFontSizeMultiplier={1.5}>
 					{`Balance ${formatAmount(planYear.balance)}`}
 				</Text>
 				<Text variant="detailLabel" tone="primary">

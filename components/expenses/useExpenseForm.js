@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { openPaywall } from '@/components/pro/openPaywall';
@@ -66,7 +67,8 @@ export function useExpenseForm({ expense, planStep, restoredValues }) {
 
 	useEffect(
 		() => () => {
-			dispatch(closeExpenseForm());
+			// An unmount in the background is Android destroying the activity; the draft must stay.
+			if (AppState.currentState !== 'background') dispatch(closeExpenseForm());
 		},
 		[dispatch],
 	);

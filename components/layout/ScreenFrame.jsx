@@ -3,16 +3,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
  * Keeps a screen without a tab bar clear of the system bars and the keyboard.
- * On iOS a sheet starts below the status bar, and its scroll view makes room for the keyboard.
+ * On iOS a sheet starts below the status bar, and FormScrollView makes room for the keyboard
+ * unless a footer has to stay above it.
  */
-export function ScreenFrame({ isSheet = false, children }) {
+export function ScreenFrame({ isSheet = false, hasKeyboardFooter = false, children }) {
 	const insets = useSafeAreaInsets();
 	const isIosSheet = isSheet && Platform.OS === 'ios';
 	return (
 		<View className="flex-1 bg-background">
 			<KeyboardAvoidingView
 				behavior="padding"
-				enabled={!isIosSheet}
+				enabled={Platform.OS === 'android' || hasKeyboardFooter}
 				// The keyboard covers the bottom inset, which the content already pads.
 				keyboardVerticalOffset={-insets.bottom}
 				style={{ flex: 1 }}

@@ -32,7 +32,7 @@ export function TabScreen({ children, ...frameProps }) {
 				contentContainerClassName="grow"
 				automaticallyAdjustKeyboardInsets
 				keyboardShouldPersistTaps="handled"
-				keyboardDismissMode="on-drag"
+				keyboardDismissMode="interactive"
 			>
 				<View
 					className="grow gap-3 px-4"

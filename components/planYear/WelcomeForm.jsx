@@ -45,9 +45,9 @@ export function WelcomeForm() {
 	const draft = usePlanYearDraft({ control: form.control });
 
 	return (
-		<ScreenFrame>
+		<ScreenFrame hasKeyboardFooter>
 			<WriteFailureNotice />
-			<FormScrollView>
+			<FormScrollView hasKeyboardFooter>
 				<WelcomeHeader />
 				<AmountField
 					control={form.control}

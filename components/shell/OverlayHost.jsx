@@ -9,6 +9,7 @@ import { OverlayContext } from '@/context/OverlayContext';
 export function OverlayHost({ children }) {
 	const portalHostName = useId();
 	const [request, setRequest] = useState(null);
+	const [backdropCount, setBackdropCount] = useState(0);
 
 	function requestChoice(dialog) {
 		return new Promise((resolve) => setRequest({ ...dialog, resolve }));
@@ -25,9 +26,18 @@ export function OverlayHost({ children }) {
 	}
 
 	return (
-		<OverlayContext value={{ portalHostName, requestChoice, requestConfirmation }}>
+		<OverlayContext
+			value={{ portalHostName, setBackdropCount, requestChoice, requestConfirmation }}
+		>
 			<View className="flex-1">
-				{children}
+				{/* Android has no modal view, so TalkBack must be kept off the covered screen. */}
+				<View
+					collapsable={false}
+					className="flex-1"
+					importantForAccessibility={backdropCount > 0 ? 'no-hide-descendants' : 'auto'}
+				>
+					{children}
+				</View>
 				{request && (
 					<ChoiceDialog
 						request={request}

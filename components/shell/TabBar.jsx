@@ -1,8 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
+
+// iOS has no accessibility trait for the tab role.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TABS = [
 	{ name: 'index', label: 'Home', icon: 'timer-sand' },
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }) {
 				return (
 					<Pressable
 						key={name}
-						role="tab"
+						role={TAB_ROLE}
 						aria-selected={name === activeName}
 						className="flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
 						onPress={() => openTab(name)}

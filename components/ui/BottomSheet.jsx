@@ -33,18 +33,21 @@ export function BottomSheet({ title, description, onClose, children }) {
 			<Portal hostName={portalHostName}>
 				<Backdrop className="justify-end overflow-hidden" onPress={onClose}>
 					<SlideIn>
-						<Content asChild>
+						{/* The library claims every touch, which stops the content from scrolling. */}
+						<Content asChild onStartShouldSetResponder={undefined}>
 							<View
 								aria-label={title}
 								className="rounded-t-hero bg-background"
 								style={{ maxHeight: height * MAX_HEIGHT_RATIO, paddingBottom: insets.bottom }}
 							>
 								<View className="flex-row items-center gap-2 pb-1 pl-5 pr-2.5 pt-3">
-									<Title asChild>
-										<Text role="heading" variant="heading" className="flex-1">
-											{title}
-										</Text>
-									</Title>
+									<View className="flex-1">
+										<Title asChild>
+											<Text role="heading" variant="heading">
+												{title}
+											</Text>
+										</Title>
+									</View>
 									<CloseButton onPress={onClose} />
 								</View>
 								<ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4 pt-1">

@@ -15,18 +15,26 @@ function estimateWidthInEm(text) {
 }
 
 /** Returns [fontSize, onLayout]: the largest size up to maxSize at which `text` fits on one line. */
-export function useFittedFontSize(text, maxSize) {
+export function useFittedFontSize(text, maxSize, maxFontScale = MAX_FONT_SCALE) {
 	const { fontScale } = useWindowDimensions();
 	const [width, setWidth] = useState(0);
-	const scaledSize = maxSize * Math.min(fontScale, MAX_FONT_SCALE);
+	const scaledSize = maxSize * Math.min(fontScale, maxFontScale);
 	// The width is 0 before the first layout and while the screen is hidden.
 	const fontSize = width > 0 ? Math.min(scaledSize, width / estimateWidthInEm(text)) : scaledSize;
 	return [Math.floor(fontSize), (event) => setWidth(event.nativeEvent.layout.width)];
 }
 
 /** A figure that takes a smaller size instead of wrapping or truncating. */
-export function FittedText({ maxSize, variant = 'figure', tone, isCentered, className, children }) {
-	const [fontSize, onLayout] = useFittedFontSize(children, maxSize);
+export function FittedText({
+	maxSize,
+	maxFontScale,
+	variant = 'figure',
+	tone,
+	isCentered,
+	className,
+	children,
+}) {
+	const [fontSize, onLayout] = useFittedFontSize(children, maxSize, maxFontScale);
 	return (
 		<View className={cx('self-stretch', className)} onLayout={onLayout}>
 			<Text

@@ -7,11 +7,11 @@ import { Text } from '@/components/ui/Text';
 
 /** One line that shrinks to fit, as the widgets' own text does. */
 export function PreviewLine(props) {
-	return <FittedText variant="detail" tone="white" maxSize={13} {...props} />;
+	return <FittedText variant="detail" tone="white" maxSize={13} maxFontScale={1} {...props} />;
 }
 
 export function PreviewFigure(props) {
-	return <FittedText tone="white" {...props} />;
+	return <FittedText tone="white" maxFontScale={1} {...props} />;
 }
 
 /** Fixed-size text; the widgets ignore the system text size. */

@@ -17,7 +17,7 @@ const advanceClock = (durationMs) => (page) => page.clock.runFor(durationMs);
 const breakRendering = (page) =>
 	page.evaluate(() => {
 		console.error = () => {};
-		Object.defineProperty(Number.prototype, 'toFixed', { value: null });
+		delete Number.prototype.toFixed;
 	});
 
 const DASHBOARD_SCENARIOS =

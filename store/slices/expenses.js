@@ -1,12 +1,29 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { categoryDeleted, expenseDeleted, expenseSaved, planYearDeleted } from '@/store/actions';
+import { isUnfiled } from '@/lib/countdown';
+import {
+	balanceReconciled,
+	categoryDeleted,
+	expenseDeleted,
+	expenseSaved,
+	planYearDeleted,
+} from '@/store/actions';
 import {
 	moveRecordsToOtherCategory,
 	removePlanYearRecords,
 	removeRecords,
+	updateRecords,
 	upsertRecord,
 } from '@/store/records';
+
+// The administrator's figure reflects every paid expense, so a later edit must not move remaining.
+function markPaidExpensesInBalance(expenses, { payload: planYearId }) {
+	return updateRecords(
+		expenses,
+		(expense) => expense.planYearId === planYearId && !isUnfiled(expense),
+		{ isInBalance: true },
+	);
+}
 
 export const expensesSlice = createSlice({
 	name: 'expenses',
@@ -18,6 +35,7 @@ export const expensesSlice = createSlice({
 			.addCase(expenseDeleted, (expenses, { payload }) =>
 				removeRecords(expenses, ({ id }) => id === payload.id),
 			)
+			.addCase(balanceReconciled, markPaidExpensesInBalance)
 			.addCase(planYearDeleted, removePlanYearRecords)
 			.addCase(categoryDeleted, moveRecordsToOtherCategory),
 });

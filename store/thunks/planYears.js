@@ -1,6 +1,6 @@
 import { applyBalance, getReconciledBalance } from '@/lib/balance';
 import { findNextSummary } from '@/lib/planYears';
-import { planYearDeleted } from '@/store/actions';
+import { balanceReconciled, planYearDeleted } from '@/store/actions';
 import { selectSummaries, selectSummaryById } from '@/store/selectors/planYears';
 import { selectToday } from '@/store/selectors/session';
 import { carryoverCounted, planYearSaved } from '@/store/slices/planYears';
@@ -56,6 +56,7 @@ export function reconcileBalance(planYearId, accountBalance) {
 		const { planYear, countdown } = selectSummaryById(getState(), planYearId);
 		const reconciled = applyBalance(planYear, getReconciledBalance(accountBalance, countdown));
 		dispatch(updatePlanYear(planYearId, { ...reconciled, balanceDate: selectToday(getState()) }));
+		dispatch(balanceReconciled(planYearId));
 	};
 }
 

@@ -1,19 +1,22 @@
 import { screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { buildExpense } from '@/test/builders';
 import { fillField, pressControl } from '@/test/interactions';
 import { fillExpense } from '@/test/recordInteractions';
-import { renderApp } from '@/test/renderApp';
+import { renderApp, settleApp } from '@/test/renderApp';
 import { renderFreeApp } from '@/test/renderTier';
 
-/** Opens the camera, then starts a new app from what was stored at that moment. */
+/** Opens the camera, unmounts the app in the background, then starts a new one from storage. */
 async function destroyActivityDuringCapture(app, pendingResult = 'picked') {
 	app.services.imagePicker.pickImage = () => new Promise(() => {});
 	await pressControl('Take photo');
-	const storedText = app.getStoredText();
-	const fakeValues = { ...app.fakeState.get(), imagePicker: pendingResult };
+	AppState.currentState = 'background';
 	screen.unmount();
-	return renderApp({ storedText, fakeValues });
+	await settleApp();
+	AppState.currentState = 'active';
+	const fakeValues = { ...app.fakeState.get(), imagePicker: pendingResult };
+	return renderApp({ storedText: app.getStoredText(), fakeValues });
 }
 
 async function renderFilledForm() {

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildExpense, buildPlanYear } from '@/test/builders';
 import { getCountdownLabel, getFigure } from '@/test/countdownQueries';
-import { chooseOption, fillField, pressControl } from '@/test/interactions';
+import { chooseOption, fillField, openTab, pressControl, toggleSwitch } from '@/test/interactions';
 import { buildCarryoverYear, buildUnfiledExpense, renderPlanYear } from '@/test/planYearSetup';
 
 function renderEditSheet(options) {
@@ -79,4 +79,30 @@ it('says that it subtracts unfiled claims, and shows the arithmetic', async () =
 		'− $600.00',
 		'$300.00',
 	]);
+});
+
+describe('an expense that was logged before a match to $500.00', () => {
+	beforeEach(async () => {
+		await renderEditSheet();
+		await matchAccount('500');
+		await pressControl('Close');
+		await openTab('Expenses');
+		await pressControl(/^Dental/);
+	});
+
+	it('leaves remaining as matched when it is deleted', async () => {
+		await pressControl('Delete expense');
+		await pressControl('Delete');
+		await openTab('Home');
+
+		expect(getFigure('Remaining')).toBe('$500.00');
+	});
+
+	it('is subtracted once it is marked as unfiled', async () => {
+		await toggleSwitch(/I still need to file a claim/);
+		await pressControl('Save');
+		await openTab('Home');
+
+		expect(getFigure('Remaining')).toBe('$380.00');
+	});
 });

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildCategory, buildExpense, buildPlanStep, buildPlanYear } from '@/test/builders';
 import { getCountdownLabel, getFigure } from '@/test/countdownQueries';
-import { chooseOption, fillField, pressControl, toggleSwitch } from '@/test/interactions';
+import { chooseOption, fillField, pickDate, pressControl, toggleSwitch } from '@/test/interactions';
 import { buildCarryoverYear, GRACE_YEAR, NEW_YEAR, renderPlanYear } from '@/test/planYearSetup';
 import { renderApp } from '@/test/renderApp';
 
@@ -57,7 +57,7 @@ describe('Start next plan year', () => {
 	it('refuses the end date of another plan year', async () => {
 		await renderPlanYear({ url });
 
-		await pressControl('Dec 31, 2026');
+		await pickDate('Plan year end', '2026-12-31');
 		await saveBalance('1,500');
 
 		expect(screen.getByRole('alert')).toHaveTextContent(/already have a plan year/);

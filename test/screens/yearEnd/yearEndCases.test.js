@@ -90,6 +90,19 @@ describe('with $200 left in a grace period and a new year of $1,500', () => {
 		await switchPlanYear(/^Ends Dec 31, 2027/);
 		expect(getCountdownLabel()).toContain('December 31, 2027, with $1,400.00 at risk');
 	});
+
+	it('does not log a declined excess when the expense is edited', async () => {
+		const app = await renderApp(options);
+		await enterExpense('300');
+		await toggleSwitch(/^Log the other/);
+		await pressControl('Save');
+
+		await pressControl(/^Doctor visits/);
+		await fillField('Note', 'Checkup');
+		await pressControl('Save');
+
+		expect(app.getStoredState().expenses).toMatchObject([{ amount: 30000, note: 'Checkup' }]);
+	});
 });
 
 it('leaves $400 of $1,000 with $600 unfiled after matching an account of $1,000', async () => {
