@@ -48,7 +48,7 @@ export function getIrsLimits(planYearEnd) {
 }
 
 /** Returns claimsDeadline while a claim is unfiled, and deadline otherwise. */
-export function getActionDeadline({ deadline, claimsDeadline, unfiledTotal }) {
+function getActionDeadline({ deadline, claimsDeadline, unfiledTotal }) {
 	return unfiledTotal > 0 && claimsDeadline !== null ? claimsDeadline : deadline;
 }
 

@@ -6,7 +6,7 @@ export const FAKE_OPTIONS = {
 	planModel: ['unavailable', 'available', 'invalid', 'slow', 'failing'],
 	calendar: ['granted', 'denied', 'noCalendar'],
 	imagePicker: ['picked', 'cancelled', 'denied'],
-	receiptStorage: ['working', 'full'],
+	receiptStorage: ['working', 'full', 'throwing'],
 	notificationPermission: ['undetermined', 'granted', 'denied'],
 	storage: ['working', 'slowRead', 'readError', 'writeError'],
 };

@@ -40,9 +40,15 @@ export function createImagePickerFake(fakeState) {
 /** Records file names only; every stored receipt shows the same sample image. */
 export function createReceiptsFake(fakeState) {
 	const getPaths = () => fakeState.get().receiptPaths;
-	const getUri = (receiptPath) =>
-		getPaths().includes(receiptPath) ? SAMPLE_IMAGE_URI : MISSING_IMAGE_URI;
 	const sharedPaths = [];
+
+	function getUri(receiptPath) {
+		// Screens call this while rendering, so 'throwing' shows the render error screen.
+		if (fakeState.get().receiptStorage === 'throwing')
+			throw new Error('receiptStorage is throwing');
+		return getPaths().includes(receiptPath) ? SAMPLE_IMAGE_URI : MISSING_IMAGE_URI;
+	}
+
 	return {
 		sharedPaths,
 		getReceiptUri: getUri,

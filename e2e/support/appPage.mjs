@@ -4,7 +4,7 @@ export const VIEWPORTS = {
 };
 
 // Scenarios are dated from today, so a fixed start time makes every run show the same dates.
-export const DEFAULT_START_TIME = '2026-11-16T09:41:00-05:00';
+const DEFAULT_START_TIME = '2026-11-16T09:41:00-05:00';
 
 /**
  * Opens the dev entry in a new browser context. Returns { page, problems }, where `problems`
@@ -62,4 +62,13 @@ export function waitForText(page, text) {
 export function waitForCountdown(page, daysText, amountText) {
 	const card = page.getByRole('group', { name: daysText });
 	return card.and(page.getByRole('group', { name: amountText })).waitFor();
+}
+
+/** Needs the fake option receiptStorage=throwing. Mutes the error that React logs for it. */
+export async function causeRenderError(page) {
+	await page.evaluate(() => {
+		console.error = () => {};
+	});
+	await pressControl(page, 'Expenses', 'tab');
+	await waitForText(page, 'Something went wrong');
 }

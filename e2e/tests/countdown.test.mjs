@@ -1,6 +1,12 @@
 import { after, describe } from 'node:test';
 
-import { fillField, pressControl, waitForCountdown, waitForText } from '../support/appPage.mjs';
+import {
+	causeRenderError,
+	fillField,
+	pressControl,
+	waitForCountdown,
+	waitForText,
+} from '../support/appPage.mjs';
 import { closeBrowser, testApp } from '../support/appTest.mjs';
 
 // The browser's clock starts on November 16, 2026.
@@ -99,6 +105,18 @@ describe('countdown', () => {
 
 		await waitForText(page, 'Start countdown');
 	});
+
+	testApp(
+		'leads back from a render error',
+		'/?scenario=free&receiptStorage=throwing',
+		async (page) => {
+			await causeRenderError(page);
+
+			await pressControl(page, 'Back to Spendby');
+
+			await waitForCountdown(page, '45 days left', '$570.00 at risk');
+		},
+	);
 
 	testApp('leads back from an unknown link', '/nowhere?scenario=free', async (page) => {
 		await pressControl(page, 'Back to Spendby');
