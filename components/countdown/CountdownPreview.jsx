@@ -30,7 +30,7 @@ export function CountdownPreview({ countdown, hasAmount }) {
 			className="flex-row items-end gap-3 rounded-card px-5 py-3"
 		>
 			<PreviewFigure
-				value={String(daysLeft)}
+				value={isDeadlinePassed ? 'Ended' : String(daysLeft)}
 				caption={isDeadlinePassed ? 'deadline passed' : `${pluralizeNoun(daysLeft, 'day')} left`}
 			/>
 			<PreviewFigure

@@ -32,7 +32,7 @@ export function useExpenseForm({ expense, planStep, restoredValues }) {
 	const dispatch = useDispatch();
 	const today = useToday();
 	const showToast = useShowToast();
-	const { currencyCode } = useCurrencyFormatter();
+	const { currencyCode, formatAmount } = useCurrencyFormatter();
 	const summaries = useSelector(selectSummaries);
 	const canSplit = useSelector(selectAccess).expenseSlotCount >= (expense ? 1 : 2);
 	const recordIds = { expenseId: expense?.id ?? null, planStepId: planStep?.id ?? null };
@@ -40,7 +40,9 @@ export function useExpenseForm({ expense, planStep, restoredValues }) {
 
 	function showResult(verb, planYearId) {
 		const { countdown } = selectSummaryById(store.getState(), planYearId);
-		showToast('success', `${verb}. ${describeAtRisk(countdown, currencyCode)}.`);
+		const claimText =
+			countdown.unfiledTotal > 0 ? `, ${formatAmount(countdown.unfiledTotal)} to claim` : '';
+		showToast('success', `${verb}. ${describeAtRisk(countdown, currencyCode)}${claimText}.`);
 	}
 
 	function saveParsedForm(parsedForm) {

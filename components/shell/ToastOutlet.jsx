@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { selectToast } from '@/store/selectors/session';
 import { toastHidden } from '@/store/slices/session';
 
-const TOAST_DURATION_MS = 4000;
 // Clears the tab bar and the floating add button, or a sheet's footer.
 const TOAST_BOTTOM_OFFSET = 156;
 
@@ -46,7 +45,7 @@ function ActiveToast({ toast }) {
 			type="message"
 			position="bottom"
 			bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
-			visibilityTime={TOAST_DURATION_MS}
+			autoHide={false}
 		/>
 	);
 }

@@ -29,6 +29,20 @@ describe('expenses', () => {
 		await waitForCountdown(page, '21 days left', '$680.00 at risk');
 	});
 
+	testApp(
+		'shows a new expense that the claims filter would hide',
+		'/?scenario=unfiled-claim',
+		async (page) => {
+			await pressControl(page, /to claim/);
+			await page.getByRole('radio', { name: /to claim/, checked: true }).waitFor();
+
+			await enterExpense(page, '17');
+			await pressControl(page, 'Save');
+
+			await page.getByRole('button', { name: /^Dental.*\$17\.00/ }).waitFor();
+		},
+	);
+
 	testApp('saves once on a double tap', NO_EXPENSES, async (page) => {
 		await enterExpense(page, '120');
 

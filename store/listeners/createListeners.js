@@ -4,6 +4,7 @@ import { appBackgrounded, appForegrounded, appStarted } from '@/store/actions';
 import { calendarListener } from '@/store/listeners/calendar';
 import { remindersListener } from '@/store/listeners/reminders';
 import { storageListener } from '@/store/listeners/storage';
+import { toastListener } from '@/store/listeners/toast';
 import { widgetsListener } from '@/store/listeners/widgets';
 import { selectLoadStatus } from '@/store/selectors/session';
 
@@ -38,5 +39,6 @@ export function createListeners() {
 	for (const listener of [storageListener, widgetsListener, remindersListener, calendarListener]) {
 		startReconciling(listeners, listener);
 	}
+	listeners.startListening(toastListener);
 	return listeners;
 }
