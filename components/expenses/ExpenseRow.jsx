@@ -8,7 +8,7 @@ import { CategoryIcon } from '@/components/categories/CategoryIcon';
 import { ReceiptThumbnail } from '@/components/receipts/ReceiptThumbnail';
 import { Divider } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { DetailText, Text } from '@/components/ui/Text';
+import { DetailText, FIGURE_STYLE, Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -22,7 +22,6 @@ import { markClaimFiled } from '@/store/thunks/expenses';
 const LATE_LABEL = 'After the deadline';
 // A longer amount goes under the category name instead of beside it.
 const MAX_INLINE_AMOUNT_LENGTH = 9;
-const FIGURE_STYLE = { fontVariant: ['tabular-nums'] };
 
 function UnfiledClaimLine({ expense }) {
 	const dispatch = useDispatch();

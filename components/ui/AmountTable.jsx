@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { FIGURE_STYLE, Text } from '@/components/ui/Text';
 import { useCurrencyFormatter } from '@/hooks/useCurrencyFormatter';
-
-const FIGURE_STYLE = { fontVariant: ['tabular-nums'] };
 
 /** Shows a calculation. rows: [{ label, amount, operator, isResult }] */
 export function AmountTable({ rows }) {

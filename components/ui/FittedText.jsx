@@ -2,7 +2,7 @@ import { cx } from 'class-variance-authority';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { FIGURE_STYLE, Text } from '@/components/ui/Text';
 
 const MAX_FONT_SCALE = 1.5;
 
@@ -47,7 +47,7 @@ export function FittedText({
 					fontSize,
 					lineHeight: Math.ceil(fontSize * 1.2),
 					letterSpacing: fontSize * -0.02,
-					fontVariant: ['tabular-nums'],
+					...FIGURE_STYLE,
 				}}
 			>
 				{children}

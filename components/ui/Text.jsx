@@ -33,6 +33,9 @@ const getTextClassName = cva('', {
 	defaultVariants: { variant: 'body', tone: 'foreground' },
 });
 
+// NativeWind ignores the tabular-nums class on a phone.
+export const FIGURE_STYLE = { fontVariant: ['tabular-nums'] };
+
 export function Text({ variant, tone, className, ...props }) {
 	return (
 		<NativeText
