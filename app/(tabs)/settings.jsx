@@ -20,7 +20,7 @@ export default function SettingsScreen() {
 				<Row
 					icon="shield-lock-outline"
 					title="Private by design"
-					detail="No account and no tracking. Your data stays on this phone and isn’t in cloud backups."
+					detail="No account and no tracking. Your data stays on this phone. Expenses and receipt photos aren’t in cloud backups."
 				/>
 				<Row icon="information-outline" title="Disclaimer" detail={DISCLAIMER} />
 			</RowGroup>
